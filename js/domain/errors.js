@@ -1,0 +1,16 @@
+/** An expected failure. Screens translate `code` through `json/strings/<language>/errors.json`. */
+export class CodedError extends Error {
+  constructor(code, message, options) {
+    super(message, options);
+    this.code = code;
+  }
+}
+
+/** Input that breaks a rule. Nothing has been changed. */
+export class ValidationError extends CodedError {}
+
+/** Stored data or a backup file cannot be used. */
+export class StorageError extends CodedError {}
+
+/** A device capability failed. */
+export class ServiceError extends CodedError {}
