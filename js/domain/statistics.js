@@ -1,0 +1,44 @@
+import {isRegularPeriod, listIntervals} from './cycles';
+import {getValueRange, sumValues} from './numbers';
+
+/** Means and presets use only closed regular periods that have entries. */
+export function isCompletedPeriod(period) {
+  return period.state === 'closed' && period.method !== null && isRegularPeriod(period);
+}
+
+/** Returns the mean total of `periods`, which must share a method, or null if there are none. */
+export function calculateMean(periods) {
+  if (periods.length === 0) {
+    return null;
+  }
+  return {
+    totalHundredths: sumValues(periods.map((period) => period.totalHundredths)) / periods.length,
+    isLowerBound: periods.some((period) => period.isLowerBound),
+    periodCount: periods.length,
+  };
+}
+
+function findHighestTotal(periods) {
+  const totalHundredths = Math.max(...periods.map((period) => period.totalHundredths));
+  const highest = periods.find((period) => period.totalHundredths === totalHundredths);
+  return highest ? {totalHundredths, isLowerBound: highest.isLowerBound} : null;
+}
+
+/** Returns how much, how long and how often for the regular periods in `periods`. */
+export function summarizePattern(periods) {
+  const regularPeriods = periods.filter(isRegularPeriod);
+  const estimatedPeriods = regularPeriods.filter((period) => period.method !== null);
+  const closedPeriods = regularPeriods.filter((period) => period.state === 'closed');
+  const intervals = listIntervals(periods);
+  const cycles = intervals.filter((interval) => interval.type === 'cycle');
+  const cycleDays = getValueRange(cycles.map((cycle) => cycle.lengthDays));
+  return {
+    highest: findHighestTotal(estimatedPeriods),
+    estimatedCount: estimatedPeriods.length,
+    flaggedCount: estimatedPeriods.filter((period) => period.isFlagged).length,
+    durationDays: getValueRange(closedPeriods.map((period) => period.lengthDays)),
+    cycleDays,
+    cycleVariationDays: cycles.length >= 2 ? cycleDays.max - cycleDays.min : null,
+    excludedIntervals: intervals.filter((interval) => interval.type !== 'cycle'),
+  };
+}
