@@ -1,0 +1,18 @@
+import path from 'node:path';
+import {runner} from 'node-pg-migrate';
+
+const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '..', 'migrations');
+
+/** Applies the pending migrations in one transaction and returns their names. */
+export async function migrateDatabase(databaseUrl) {
+  const migrations = await runner({
+    databaseUrl,
+    dir: MIGRATIONS_DIRECTORY,
+    direction: 'up',
+    migrationsTable: 'migrations',
+    singleTransaction: true,
+    advisoryLockMode: 'wait',
+    logger: {...console, info() {}},
+  });
+  return migrations.map(({name}) => name);
+}
