@@ -38,7 +38,10 @@ function scaleText(container, fontScale) {
   }
 }
 
-/** Emulates the system text size inside `container`, which react-native-web does not implement. */
+/**
+ * Emulates the system text size inside `container`, which react-native-web does not implement.
+ * `maxFontSizeMultiplier` and `allowFontScaling` do not reach the DOM, so they have no effect here.
+ */
 export function startFontScaling(container) {
   usePreviewStore.setState({fontScale: readFontScale()});
 
