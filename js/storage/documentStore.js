@@ -10,7 +10,9 @@ import {yieldToEventLoop} from './yieldToEventLoop';
 /** Encrypted JSON documents with atomic commits. docs/data-formats.md describes the files and the protocol. */
 export function createDocumentStore({files, keyStore}) {
   const runExclusively = pLimit(1);
-  /** Files that have been read successfully, so their fallbacks are no longer needed. */
+  /** Files written since open(). Writes are not flushed, so reading one back does not show that it is durable. */
+  const newFileNames = new Set();
+  /** Older files that have been read successfully, so their fallbacks are no longer needed. */
   const verifiedFileNames = new Set();
   /** The result of openDataDirectory, or null while the store is closed. */
   let directory = null;
@@ -24,6 +26,7 @@ export function createDocumentStore({files, keyStore}) {
 
   async function open() {
     directory = null;
+    newFileNames.clear();
     verifiedFileNames.clear();
     directory = await openDataDirectory(files, keyStore);
   }
@@ -69,7 +72,9 @@ export function createDocumentStore({files, keyStore}) {
     if (content === null) {
       return runExclusively(recoverDocument, name);
     }
-    verifiedFileNames.add(fileName);
+    if (!newFileNames.has(fileName)) {
+      verifiedFileNames.add(fileName);
+    }
     return content;
   }
 
@@ -92,6 +97,7 @@ export function createDocumentStore({files, keyStore}) {
           validateContent(name, content);
         }
         const fileName = generateDocumentFileName();
+        newFileNames.add(fileName);
         versions.push({name, fileName, isTombstone});
         await documentFiles.writeVersion(fileName, {name, sequence, content});
         await onDocumentWritten?.(versions.length / documents.length);

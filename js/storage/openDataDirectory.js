@@ -22,7 +22,10 @@ async function initializeDirectory(files, keyStore) {
   return {manifest, manifestFiles, documentFiles: createDocumentFiles(files, key)};
 }
 
-/** Loads the key and the manifest, or creates both on a fresh install. Resolves to {manifest, manifestFiles, documentFiles}. */
+/**
+ * Loads the key and the manifest, or creates both on a fresh install.
+ * Resolves to {manifest, manifestFiles, documentFiles}.
+ */
 export async function openDataDirectory(files, keyStore) {
   const fileNames = await files.listFiles();
   const documentFileNames = fileNames.filter(isDocumentFileName);

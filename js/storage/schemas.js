@@ -51,7 +51,7 @@ function hasOneRatingPerDate(entries) {
 
 const idSchema = z.string().min(1);
 const dateSchema = z.string().date();
-const timestampSchema = z.string().regex(TIMESTAMP_PATTERN);
+export const timestampSchema = z.string().regex(TIMESTAMP_PATTERN);
 const flagSchema = z.literal(true).optional();
 
 const productChangeSchema = z.strictObject({
