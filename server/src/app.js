@@ -11,8 +11,9 @@ import {registerHealthRoute} from './routes/health.js';
 import {SCHEMAS} from './schemas.js';
 
 const MAX_BODY_BYTES = 16 * 1024;
-const REQUEST_TIMEOUT_MS = 10_000;
-const SOCKET_TIMEOUT_MS = 15_000;
+// Above the app's 10 s timeout: on a slow network the app queues the feedback, whereas a 408 would mark it as failed.
+const REQUEST_TIMEOUT_MS = 12_000;
+const SOCKET_TIMEOUT_MS = 18_000;
 const TIMEOUT_CHECK_INTERVAL_MS = 1000;
 const RATE_LIMIT_WINDOW_MS = 60_000;
 
@@ -20,6 +21,20 @@ const SWAGGER_OPTIONS = {
   openapi: {openapi: '3.1.0', info: {title: 'Milli API', version: '1.0.0'}},
   refResolver: {buildLocalReference: (schema) => schema.$id},
 };
+
+/** Node closes only the connections that are idle when shutdown starts. A busy one would stay alive and block it. */
+function disableKeepAliveOnShutdown(app) {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', (request, reply, payload, done) => {
+    if (isClosing) {
+      reply.header('connection', 'close');
+    }
+    done();
+  });
+}
 
 /** Builds the app from the result of `loadConfig`, without listening. `logStream` defaults to standard output. */
 export async function buildApp(config, {logStream} = {}) {
@@ -35,6 +50,7 @@ export async function buildApp(config, {logStream} = {}) {
     schemaErrorFormatter: formatSchemaError,
   });
 
+  disableKeepAliveOnShutdown(app);
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);

@@ -26,12 +26,12 @@ export function handleNotFound(request, reply) {
   sendError(reply, 404, 'Route not found');
 }
 
-/** Logs server errors without the route, so that a log timestamp cannot be matched with a feedback row. */
 export function handleError(error, request, reply) {
   if (error.statusCode >= 400 && error.statusCode < 500) {
     sendError(reply, error.statusCode, error.message);
   } else if (error instanceof DatabaseUnavailableError) {
-    request.server.log.error({err: error.cause}, 'Database query failed');
+    // No stack trace: it names the route, which would record the time at which a user sent feedback.
+    request.server.log.error({code: error.cause.code}, 'Database query failed');
     sendError(reply, 503, 'The service is temporarily unavailable');
   } else {
     request.server.log.error({err: error}, 'Request handler failed');
