@@ -1,10 +1,6 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    // zod uses `export * as`, which React Native's preset does not transform.
-    '@babel/plugin-transform-export-namespace-from',
-    ['module:react-native-dotenv', {quiet: true}],
-  ],
+  plugins: [['module:react-native-dotenv', {quiet: true}]],
   env: {
     production: {plugins: ['react-native-paper/babel']},
   },

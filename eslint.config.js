@@ -5,7 +5,10 @@ const TEST_FILES = ['**/__tests__/**', 'test/**'];
 const OUTSIDE_APP = ['native', 'dev', 'test', 'bench', 'server'];
 const UI_LAYERS = ['screens', 'components', 'navigation', 'hooks', 'App'];
 const DATA_LAYERS = ['storage', 'api', 'report'];
-const REACT_IMPORTS = {regex: '^@?react', message: 'This layer must run without React and React Native.'};
+const REACT_IMPORTS = {
+  regex: '^(react|react-native|react-native-paper|@react-navigation/.*)$',
+  message: 'This layer must run without React and React Native.',
+};
 
 /** Forbids relative imports of `directories` in `files`. */
 function createImportBoundary(files, directories, extraPatterns = []) {

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import {splitIntoChunks} from './collections';
 import {getExpectedStartDate} from './cycles';
 import {getDay} from './days';
 import {roundToMl} from './estimates';
@@ -44,8 +45,7 @@ export function buildMonthGrid({days, periods, profile}, month, firstWeekday) {
       totalHundredths: day.totalHundredths,
     });
   }
-  return Array.from({length: Math.ceil(cells.length / DAYS_PER_WEEK)}, (_, weekIndex) => {
-    const week = cells.slice(weekIndex * DAYS_PER_WEEK, (weekIndex + 1) * DAYS_PER_WEEK);
-    return week.concat(Array(DAYS_PER_WEEK - week.length).fill(null));
-  });
+  return splitIntoChunks(cells, DAYS_PER_WEEK).map((week) =>
+    week.concat(Array(DAYS_PER_WEEK - week.length).fill(null)),
+  );
 }

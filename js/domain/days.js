@@ -96,14 +96,18 @@ export function sliceMonth(days, month) {
   return sliceDays(days, `${month}-01`, `${month}-31`);
 }
 
+/** Inserts `day`, or replaces the day of the same date. An empty day is removed. */
+export function replaceDay(days, day) {
+  const replacement = day.entries.length > 0 || hasRecordFields(day.record) ? [day] : [];
+  const index = findDayIndex(days, day.date);
+  const nextIndex = days[index]?.date === day.date ? index + 1 : index;
+  return days.slice(0, index).concat(replacement, days.slice(nextIndex));
+}
+
 /** Replaces the entries of `date` if `entries` is given, and merges `recordFields` into its day record. */
 export function updateDay(days, date, {entries, ...recordFields}) {
-  const previousDay = getDay(days, date);
-  const day = createDay(entries ?? previousDay.entries, removeEmptyFields({...previousDay.record, ...recordFields}));
-  const replacement = day.entries.length > 0 || hasRecordFields(day.record) ? [day] : [];
-  const index = findDayIndex(days, date);
-  const nextIndex = days[index] === previousDay ? index + 1 : index;
-  return days.slice(0, index).concat(replacement, days.slice(nextIndex));
+  const day = getDay(days, date);
+  return replaceDay(days, createDay(entries ?? day.entries, removeEmptyFields({...day.record, ...recordFields})));
 }
 
 export function updateDays(days, dates, recordFields) {

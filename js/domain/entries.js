@@ -1,5 +1,8 @@
-import {getLocalDate} from './dates';
+import {createTimestamp, getLocalDate} from './dates';
 import {PRODUCT_TYPES, SIZES_BY_PRODUCT_TYPE} from './vocabulary';
+
+// Midday, so that an entry without a chosen time does not count as a night change.
+const DEFAULT_PAST_TIME = '12:00';
 
 export function getProductType(size) {
   return PRODUCT_TYPES.find((productType) => SIZES_BY_PRODUCT_TYPE[productType].includes(size));
@@ -34,4 +37,19 @@ export function getDefaultSize(days, productType) {
 export function getInitialSize(days, profile) {
   const productType = PRODUCT_TYPES.find((type) => profile.productTypes.includes(type)) ?? PRODUCT_TYPES[0];
   return findLastChange(days)?.size ?? getDefaultSize(days, productType);
+}
+
+/**
+ * Returns the timestamp for a form's `date` and `time`, each null unless chosen.
+ * An `editedEntry` keeps its own timestamp, with its UTC offset, unless one of them changed.
+ */
+export function resolveChangedAt({date, time}, editedEntry, now) {
+  if (editedEntry?.changedAt.startsWith(`${date}T${time}`)) {
+    return editedEntry.changedAt;
+  }
+  const today = getLocalDate(now);
+  if (time === null && (date ?? today) === today) {
+    return now;
+  }
+  return createTimestamp(date ?? today, time ?? DEFAULT_PAST_TIME);
 }

@@ -30,3 +30,8 @@ export function getMethodForDate(periods, date, profile) {
 export function canUsePictogram(productTypes) {
   return productTypes.includes('pad') || productTypes.includes('tampon');
 }
+
+/** Returns the preferred `method`, or the diary method if the products rule out the pictogram. */
+export function getAvailableMethod({productTypes, method}) {
+  return canUsePictogram(productTypes) ? method : 'diary';
+}

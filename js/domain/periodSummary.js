@@ -21,6 +21,10 @@ export function getKnownDayTotal(day) {
   return isDayLogged(day) ? day.totalHundredths : null;
 }
 
+export function getKnownPeriodTotal(period) {
+  return period.method === null ? null : period.totalHundredths;
+}
+
 /** Lists `{date, totalHundredths}` for every day of `period`. The total of a missing day is null. */
 export function listDailyTotals(period) {
   const firstDayNumber = period.days[0].dayNumber;
@@ -41,11 +45,9 @@ export function countImpactDays(days) {
 
 function summarizeProducts(entries) {
   const nightEntries = entries.filter((entry) => getLocalTime(entry.changedAt) < NIGHT_END_TIME);
-  const padCount = entries.filter((entry) => entry.productType === 'pad').length;
   return {
     pbacScore: calculatePbacScore(entries),
-    padCount,
-    tamponCount: entries.length - padCount,
+    productCount: entries.length,
     // Products worn together share a timestamp and are one change.
     nightChangeCount: new Set(nightEntries.map((entry) => entry.changedAt)).size,
   };
@@ -72,13 +74,14 @@ export function summarizePeriod(period) {
     startDate: period.startDate,
     lastBleedingDate: period.lastBleedingDate,
     lengthDays: period.lengthDays,
+    bleedingDayCount: period.lengthDays - period.days.filter((day) => day.record.bleedingStatus === 'none').length,
     loggedDayCount: period.lengthDays - period.missingDayCount,
     method: period.method,
     isOngoing: period.state === 'open',
     isIntermenstrual: period.isIntermenstrual,
     isLowerBound: period.isLowerBound,
     isFlagged: period.isFlagged,
-    totalHundredths: hasEntries ? period.totalHundredths : null,
+    totalHundredths: getKnownPeriodTotal(period),
     peakHundredths: hasEntries ? Math.max(...period.days.map((day) => day.totalHundredths)) : null,
     dailyTotals: listDailyTotals(period),
     clotCount: entries.filter((entry) => entry.clots).length,

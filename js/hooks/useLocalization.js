@@ -1,0 +1,5 @@
+import {useAppState} from './useApp';
+
+export function useLocalization() {
+  return useAppState((state) => state.localization);
+}

@@ -1,0 +1,81 @@
+import {getScaleMaximum} from '../../domain/chartGeometry';
+import {getLocalDate} from '../../domain/dates';
+import {formatAmount, formatValueRange} from '../../i18n/localization';
+import {formatPeriodLabel, formatReportDate} from './periodLabels';
+import {describePeriodTable} from './periodTable';
+import {describeSummaryTables} from './summaryTables';
+import {describeMethod, describeTextSections} from './textSections';
+
+function describeDayRange(label, range, t) {
+  return range && {label, value: formatValueRange(range), unit: t('common.dayUnit', {count: range.max})};
+}
+
+function describeFigures({pattern}, {t}) {
+  const {highest, flaggedCount, estimatedCount, durationDays, cycleDays} = pattern;
+  return [
+    highest && {
+      label: t('report.highest'),
+      value: formatAmount(highest.totalHundredths, highest.isLowerBound),
+      unit: 'mL',
+    },
+    highest && {
+      label: t('report.flaggedPeriods'),
+      value: String(flaggedCount),
+      unit: t('report.ofTotal', {total: estimatedCount}),
+    },
+    describeDayRange(t('report.patternRows.duration'), durationDays, t),
+    describeDayRange(t('report.cycleLength'), cycleDays, t),
+  ].filter(Boolean);
+}
+
+function describeFlag(model, localization) {
+  const {t, formatList} = localization;
+  const dates = model.periods
+    .filter((period) => period.isFlagged)
+    .map((period) => formatReportDate(period.startDate, model, localization));
+  if (dates.length === 0) {
+    return null;
+  }
+  const periodsText = t('report.flaggedStarts', {count: dates.length, dates: formatList(dates)});
+  return {
+    title: t('report.flag'),
+    text: model.coefficients.isProvisional ? `${periodsText} ${t('report.provisionalNote')}` : periodsText,
+  };
+}
+
+function describeCharts(model, localization) {
+  const periods = model.periods.filter((period) => period.method !== null);
+  return {
+    title: localization.t('report.charts'),
+    hint: localization.t('report.chartsHint'),
+    scaleMaximum: getScaleMaximum(periods.map((period) => period.peakHundredths)),
+    items: periods.map((period) => ({
+      title: formatPeriodLabel(period, model, localization),
+      dailyTotals: period.dailyTotals,
+    })),
+  };
+}
+
+/** Turns a report model into the text that both the PDF and the preview lay out. */
+export function describeReport(model, localization) {
+  const {t, formatDate, formatDateRange} = localization;
+  const {name, birthDate} = model.patient;
+  return {
+    title: t('report.title'),
+    subtitle: t('report.subtitle', {
+      range: formatDateRange(model.rangeStart, model.rangeEnd),
+      date: formatDate(getLocalDate(model.createdAt), 'shortWithYear'),
+    }),
+    patientFields: [
+      {label: t('report.name'), value: name},
+      {label: t('report.birthDate'), value: birthDate ? formatDate(birthDate, 'shortWithYear') : ''},
+    ],
+    figures: describeFigures(model, localization),
+    flag: describeFlag(model, localization),
+    periodTable: describePeriodTable(model, localization),
+    charts: describeCharts(model, localization),
+    tables: describeSummaryTables(model, localization),
+    sections: describeTextSections(model, localization),
+    method: describeMethod(model, localization),
+  };
+}

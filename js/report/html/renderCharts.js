@@ -1,0 +1,54 @@
+import {getBarHeight} from '../../domain/chartGeometry';
+import {splitIntoChunks} from '../../domain/collections';
+import {sumValues} from '../../domain/numbers';
+import {formatAmount} from '../../i18n/localization';
+import {markup} from './markup';
+import {CHART_GAP, CONTENT_WIDTH} from './stylesheet';
+
+const COLUMN_WIDTH_RANGE = {min: 17, max: 28};
+const BAR_WIDTH_RATIO = 0.7;
+const PLOT_HEIGHT = 84;
+const COMPACT_PLOT_HEIGHT = 48;
+const LABEL_HEIGHT = 15;
+const CHARTS_PER_ROW = 3;
+
+/** Narrows the columns until CHARTS_PER_ROW charts of average length share a row. */
+function getColumnWidth(items) {
+  const chartCount = Math.min(items.length, CHARTS_PER_ROW);
+  const meanDayCount = sumValues(items.map((item) => item.dailyTotals.length)) / items.length;
+  const width = Math.floor((CONTENT_WIDTH - (chartCount - 1) * CHART_GAP) / (chartCount * meanDayCount));
+  return Math.min(COLUMN_WIDTH_RANGE.max, Math.max(COLUMN_WIDTH_RANGE.min, width));
+}
+
+function renderColumn({totalHundredths, dayNumber}, index, {scaleMaximum, columnWidth, plotHeight}) {
+  const baselineY = LABEL_HEIGHT + plotHeight;
+  const height = getBarHeight(totalHundredths, scaleMaximum, plotHeight);
+  const width = Math.round(columnWidth * BAR_WIDTH_RATIO);
+  const centerX = (index + 0.5) * columnWidth;
+  return [
+    markup`<rect class="bar" x="${centerX - width / 2}" y="${baselineY - height}" width="${width}" height="${height}" rx="3"/>`,
+    markup`<text class="value" x="${centerX}" y="${baselineY - height - 4}">${formatAmount(totalHundredths)}</text>`,
+    markup`<text class="day" x="${centerX}" y="${baselineY + LABEL_HEIGHT - 2}">${dayNumber}</text>`,
+  ];
+}
+
+function renderRow(days, layout) {
+  const columns = days.map((day, index) => renderColumn(day, index, layout));
+  const height = layout.plotHeight + 2 * LABEL_HEIGHT;
+  return markup`<svg width="${days.length * layout.columnWidth}" height="${height}">${columns}</svg>`;
+}
+
+/** A period that is wider than the page continues on further rows. */
+function renderChart({title, dailyTotals}, layout) {
+  const days = dailyTotals.map((day, index) => ({...day, dayNumber: index + 1}));
+  const rows = splitIntoChunks(days, Math.floor(CONTENT_WIDTH / layout.columnWidth));
+  return markup`<figure><figcaption>${title}</figcaption>${rows.map((row) => renderRow(row, layout))}</figure>`;
+}
+
+export function renderCharts({title, hint, scaleMaximum, items}, {isCompact}) {
+  const plotHeight = isCompact ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
+  const layout = {scaleMaximum, plotHeight, columnWidth: getColumnWidth(items)};
+  return markup`
+    <h2>${title} <span class="muted">(${hint})</span></h2>
+    <div class="charts">${items.map((item) => renderChart(item, layout))}</div>`;
+}

@@ -1,0 +1,25 @@
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../components/Card';
+import {Pictogram} from '../../components/Pictogram';
+import {Text} from '../../components/Text';
+import {useLocalization} from '../../hooks/useLocalization';
+
+export function EmptyCard() {
+  const {t} = useLocalization();
+  return (
+    <Card>
+      <View style={styles.pictures}>
+        <Pictogram productType="pad" height={62} />
+        <Pictogram productType="tampon" height={62} />
+      </View>
+      <Text color="mutedText" align="center" style={styles.message}>
+        {t('home.empty')}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  pictures: {flexDirection: 'row', justifyContent: 'center'},
+  message: {alignSelf: 'center', maxWidth: 250},
+});

@@ -1,0 +1,42 @@
+import {Screen} from '../../components/Screen';
+import {useAppState} from '../../hooks/useApp';
+import {useIsLargeText} from '../../hooks/useFontScale';
+import {selectLatestPeriod} from '../../store/selectors';
+import {EmptyCard} from './EmptyCard';
+import {HomeActions} from './HomeActions';
+import {HomeHeader} from './HomeHeader';
+import {HomeMenu} from './HomeMenu';
+import {OfferCard} from './OfferCard';
+import {PeriodChartCard} from './PeriodChartCard';
+import {PeriodPrompts} from './PeriodPrompts';
+import {QuickLog} from './QuickLog';
+import {SummaryCard} from './SummaryCard';
+import {useReminderPress} from './useReminderPress';
+import {WarningCard} from './WarningCard';
+
+export function HomeScreen() {
+  const isLargeText = useIsLargeText();
+  const period = useAppState(selectLatestPeriod);
+  const isBleeding = period?.state === 'open';
+
+  useReminderPress();
+
+  const footer = (
+    <>
+      {isBleeding && !isLargeText && <QuickLog />}
+      <HomeActions />
+    </>
+  );
+
+  return (
+    <Screen isFooterRaised header={<HomeHeader />} footer={footer}>
+      <SummaryCard period={period} />
+      <WarningCard />
+      {isBleeding && isLargeText && <QuickLog />}
+      <PeriodPrompts />
+      <OfferCard />
+      {period ? <PeriodChartCard period={period} /> : <EmptyCard />}
+      <HomeMenu isBleeding={isBleeding} />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import {StyleSheet, View} from 'react-native';
+import {FigureRow} from '../../components/FigureRow';
+import {Text} from '../../components/Text';
+import {VolumeFigure} from '../../components/VolumeFigure';
+import {getExpectedStartDate} from '../../domain/cycles';
+import {getDay} from '../../domain/days';
+import {getPeriodDayNumber} from '../../domain/periods';
+import {getKnownDayTotal, getKnownPeriodTotal} from '../../domain/periodSummary';
+import {useDiary} from '../../hooks/useDiary';
+import {useIsLargeText} from '../../hooks/useFontScale';
+import {useLocalization} from '../../hooks/useLocalization';
+import {RADIUS, SPACING} from '../../theme/tokens';
+import {useAppTheme} from '../../theme/useAppTheme';
+import {TotalDrop} from './TotalDrop';
+
+const FIGURE_COLORS = {color: 'onSummary', labelColor: 'summaryCaption'};
+
+function describeStatus(period, {periods, profile, today}, {t, formatDate}) {
+  if (period?.state === 'open') {
+    return t('home.started', {date: formatDate(period.startDate, 'weekdayLong')});
+  }
+  const expectedDate = getExpectedStartDate(periods, profile);
+  if (expectedDate && expectedDate >= today) {
+    return t('home.nextPeriod', {date: formatDate(expectedDate, 'short')});
+  }
+  return period ? t('home.lastEnded', {date: formatDate(period.endDate, 'short')}) : t('home.startAnyTime');
+}
+
+/** `period` is the latest one, if there is any. */
+export function SummaryCard({period}) {
+  const localization = useLocalization();
+  const {t} = localization;
+  const {colors} = useAppTheme();
+  const isLargeText = useIsLargeText();
+  const diary = useDiary();
+  const isBleeding = period?.state === 'open';
+  const day = getDay(diary.days, diary.today);
+
+  return (
+    <View style={[styles.card, {backgroundColor: colors.summary}]}>
+      <View style={styles.texts}>
+        <View>
+          <Text role="heading" aria-level={2} variant={isBleeding ? 'display' : 'hero'} color="onSummary">
+            {isBleeding
+              ? t('common.dayNumber', {number: getPeriodDayNumber(period, diary.today)})
+              : t('home.notBleeding')}
+          </Text>
+          <Text variant="caption" color="summaryCaption">
+            {describeStatus(period, diary, localization)}
+          </Text>
+        </View>
+        <FigureRow>
+          <VolumeFigure
+            label={t('common.today')}
+            totalHundredths={isBleeding || day.isBleeding ? getKnownDayTotal(day) : 0}
+            {...FIGURE_COLORS}
+          />
+          <VolumeFigure
+            label={t(period?.state === 'closed' ? 'home.lastPeriod' : 'home.thisPeriod')}
+            totalHundredths={period ? getKnownPeriodTotal(period) : 0}
+            isLowerBound={period?.isLowerBound}
+            {...FIGURE_COLORS}
+          />
+        </FigureRow>
+      </View>
+      {!isLargeText && <TotalDrop totalMl={isBleeding ? period.totalMl : 0} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: 20, borderRadius: RADIUS.card},
+  texts: {flex: 1, gap: SPACING.md},
+});

@@ -1,0 +1,60 @@
+import {getLocalDate} from '../domain/dates';
+import {formatRecoveryCode, generateRecoveryCode} from '../storage/backup/recoveryCode';
+import {writeBackup} from '../storage/backup/writeBackup';
+import {getNow} from './clock';
+import {readDocument} from './loading';
+import {updateSettings} from './settingsActions';
+
+const LOCAL_DOCUMENT_NAMES = ['feedback', 'recoveryCode'];
+
+/** Returns `{code, groups, isConfirmed}`: the stored recovery code, or a new one that is not stored yet. */
+export async function getRecoveryCode(context) {
+  const stored = await readDocument(context, 'recoveryCode');
+  const code = stored?.code ?? generateRecoveryCode();
+  return {code, groups: formatRecoveryCode(code), isConfirmed: stored !== undefined};
+}
+
+export function confirmRecoveryCode(context, code) {
+  return context.enqueueWrite(() => context.documents.commitDocuments({recoveryCode: {code}}));
+}
+
+function selectPortableSettings({isReminderEnabled, reminderTime, isExpectedStartReminderEnabled, language}) {
+  return {isReminderEnabled, reminderTime, isExpectedStartReminderEnabled, language};
+}
+
+async function writeBackupFile(context, {path, createdAt, onProgress}) {
+  const {documents, services, getState} = context;
+  const storedNames = new Set([...documents.listDocumentNames(), ...documents.listLostDocumentNames()]);
+  return writeBackup({
+    backupFiles: services.backupFiles,
+    path,
+    createdAt,
+    onProgress,
+    recoveryCode: (await readDocument(context, 'recoveryCode')).code,
+    documentNames: ['settings', ...storedNames].filter((name) => !LOCAL_DOCUMENT_NAMES.includes(name)),
+    readDocument: (name) =>
+      name === 'settings' ? selectPortableSettings(getState().settings) : readDocument(context, name),
+  });
+}
+
+/**
+ * Exports the diary under the confirmed recovery code to a destination that the user picks.
+ * Resolves to `{isSaved, omittedNames}`; `omittedNames` lists the damaged documents that are not in the file.
+ */
+export async function exportBackup(context, onProgress) {
+  const {backupFiles} = context.services;
+  const createdAt = getNow();
+  const fileName = `Milli-${getLocalDate(createdAt)}.millibackup`;
+  const path = await backupFiles.createTemporaryFile(fileName);
+  try {
+    // As a write task it sees one consistent version of every document.
+    const {omittedNames} = await context.enqueueWrite(() => writeBackupFile(context, {path, createdAt, onProgress}));
+    const isSaved = (await backupFiles.saveFile({path, fileName})) === 'saved';
+    if (isSaved) {
+      await updateSettings(context, {lastBackupAt: createdAt, isBackupOfferAnswered: true});
+    }
+    return {isSaved, omittedNames};
+  } finally {
+    await backupFiles.deleteTemporaryFile(path);
+  }
+}
