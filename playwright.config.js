@@ -26,6 +26,8 @@ module.exports = defineConfig({
     // Fits the phone frame and the controls.
     viewport: {width: 900, height: 900},
     screenshot: 'only-on-failure',
+    actionTimeout: 30_000,
+    contextOptions: {reducedMotion: 'reduce'},
   },
   webServer: [
     {

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useIsLargeText} from '../hooks/useFontScale';
-import {RADIUS, SPACING} from '../theme/tokens';
+import {RADIUS} from '../theme/tokens';
 import {useAppTheme} from '../theme/useAppTheme';
 import {Icon} from './Icon';
 import {Text} from './Text';

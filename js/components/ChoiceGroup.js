@@ -5,28 +5,30 @@ import {Tile} from './Tile';
 
 /** A radio group of text tiles. `options` are `{value, label}`. Tiles wrap when their labels do not fit in a row. */
 export function ChoiceGroup({label, options, value, onChange, columnCount = options.length}) {
-  // Short labels all stay under this width, so that their tiles come out equally wide.
-  const minWidth = `${Math.floor(88 / columnCount)}%`;
+  // Slightly under an equal share, so that pixel rounding cannot wrap the last tile.
+  const minWidth = `${99.5 / columnCount}%`;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
-        <Tile
-          key={option.value}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-          style={[styles.tile, {minWidth}]}
-        >
-          <Text variant="smallLabel" align="center">
-            {option.label}
-          </Text>
-        </Tile>
+        <View key={option.value} style={[styles.cell, {minWidth}]}>
+          <Tile
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+            style={styles.tile}
+          >
+            <Text variant="smallLabel" align="center">
+              {option.label}
+            </Text>
+          </Tile>
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  group: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  tile: {flexGrow: 1, maxWidth: '100%', paddingHorizontal: 6, paddingVertical: SPACING.xs},
+  group: {flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs},
+  cell: {flexGrow: 1, maxWidth: '100%', padding: SPACING.xs},
+  tile: {paddingHorizontal: 6, paddingVertical: SPACING.xs},
 });

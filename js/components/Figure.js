@@ -16,8 +16,12 @@ export function Figure({label, value, unit, spokenValue, color = 'text', labelCo
         </Text>
       ) : null}
       <Text variant="headline" color={color}>
-        {value}
-        {shownUnit ? <Text variant="smallLabel" color={color}>{` ${shownUnit}`}</Text> : null}
+        {shownUnit ? `${value} ` : value}
+        {shownUnit ? (
+          <Text variant="smallLabel" color={color}>
+            {shownUnit}
+          </Text>
+        ) : null}
       </Text>
     </View>
   );

@@ -70,8 +70,8 @@ export const DayCell = memo(function DayCellView({cell, today, isSelected, onSel
 
 const styles = StyleSheet.create({
   cell: {minHeight: 52, alignItems: 'center', justifyContent: 'center', paddingVertical: 6, borderRadius: 15},
-  fill: {position: 'absolute', top: 3, bottom: 3, left: 2.5, right: 2.5, borderRadius: 12},
-  ring: {borderRadius: 15, borderWidth: 1.5},
+  fill: {position: 'absolute', top: 3, bottom: 3, left: 3, right: 3, borderRadius: 12},
+  ring: {borderRadius: 15, borderWidth: 2},
   number: {fontSize: 15, lineHeight: 19},
   futureNumber: {fontFamily: FONTS.regular},
   amount: {fontSize: 11, lineHeight: 13},

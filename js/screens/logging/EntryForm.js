@@ -11,6 +11,7 @@ import {useIsLargeText} from '../../hooks/useFontScale';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useLocalization} from '../../hooks/useLocalization';
 import {FORM_ROUTE_BY_METHOD, openHelp} from '../../navigation/destinations';
+import {SPACING} from '../../theme/tokens';
 
 /**
  * The frame that both logging forms share: the help link, the estimate and Save.

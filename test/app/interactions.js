@@ -1,0 +1,44 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createNamePattern} from '../createNamePattern';
+
+// Longer than a screen transition and than the interval within which the app treats two taps as one.
+const SETTLE_MS = 700;
+const CONTROL_ROLE = /^(button|radio|checkbox|switch|link)$/;
+
+export function advanceTime(durationMs = SETTLE_MS) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Runs `emitEvent`, then lets the app finish the renders, writes and transitions that it starts. */
+export async function performAction(emitEvent) {
+  await act(async () => emitEvent());
+  await advanceTime();
+  await advanceTime();
+}
+
+export function getControl(label) {
+  return screen.getByRole(CONTROL_ROLE, {name: createNamePattern(label)});
+}
+
+export function queryControls(label) {
+  return screen.queryAllByRole(CONTROL_ROLE, {name: createNamePattern(label)});
+}
+
+export function pressElement(element) {
+  return performAction(() => fireEvent.press(element));
+}
+
+export async function pressControls(...labels) {
+  for (const label of labels) {
+    await pressElement(getControl(label));
+  }
+}
+
+export function typeText(label, text) {
+  return performAction(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+export async function pickValue(label, value) {
+  await pressControls(label);
+  await typeText('Picker value', value);
+}
