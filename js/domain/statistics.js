@@ -18,10 +18,15 @@ export function calculateMean(periods) {
   };
 }
 
+/** Any period with missing days could be the highest, so it makes the result a lower bound. */
 function findHighestTotal(periods) {
-  const totalHundredths = Math.max(...periods.map((period) => period.totalHundredths));
-  const highest = periods.find((period) => period.totalHundredths === totalHundredths);
-  return highest ? {totalHundredths, isLowerBound: highest.isLowerBound} : null;
+  if (periods.length === 0) {
+    return null;
+  }
+  return {
+    totalHundredths: Math.max(...periods.map((period) => period.totalHundredths)),
+    isLowerBound: periods.some((period) => period.isLowerBound),
+  };
 }
 
 /** Returns how much, how long and how often for the regular periods in `periods`. */

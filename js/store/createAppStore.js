@@ -46,6 +46,7 @@ export function createAppStore(services) {
     setState: store.setState,
     // Each queue runs one task at a time. A write reads the state, commits and updates the state within one task.
     enqueueWrite: pLimit(1),
+    enqueueJoinQuestion: pLimit(1),
     enqueueReminderTask: pLimit(1),
     enqueueFeedbackTask: pLimit(1),
   };

@@ -1,8 +1,9 @@
 import {getLocalDate, getMonth} from '../domain/dates';
 import {flattenDays, sliceMonth} from '../domain/days';
 import {applyEdit} from '../domain/edits/applyEdit';
+import {ValidationError} from '../domain/errors';
 import {groupPeriods} from '../domain/periods';
-import {getNow} from './clock';
+import {getNow, getToday} from './clock';
 import {getMonthDocumentName, loadEditRange} from './loading';
 import {syncReminders} from './reminderActions';
 
@@ -15,15 +16,29 @@ function buildMonthDocuments(days, changes) {
   return documents;
 }
 
+/** A write that was queued behind a failed start-up or Delete all data must not reach the stored months. */
+function assertDiaryOpen({status, profile}) {
+  if (status !== 'ready' || profile === null) {
+    throw new ValidationError('record_changed', `a write needs a profile and status 'ready'; status is '${status}'`);
+  }
+}
+
+function publishDays({setState}, days) {
+  // The clock is read again, because midnight can pass during a commit.
+  const today = getToday();
+  setState({today, days, periods: groupPeriods(days, today)});
+}
+
 function commitEdit(context, {dates, edit, joinAnswer}) {
   return context.enqueueWrite(async () => {
+    assertDiaryOpen(context.getState());
     await loadEditRange(context, dates);
     const now = getNow();
     const today = getLocalDate(now);
     const result = applyEdit(context.getState(), {dates, joinAnswer, edit: (days) => edit(days, {now, today})}, today);
     if (!result.joinQuestion) {
       await context.documents.commitDocuments(buildMonthDocuments(result.days, result.changes));
-      context.setState({today, days: result.days, periods: groupPeriods(result.days, today)});
+      publishDays(context, result.days);
       syncReminders(context);
     }
     return result;
@@ -37,15 +52,24 @@ async function askJoinQuestion({setState}, question) {
   return answer;
 }
 
+async function commitWithJoinAnswer(context, request) {
+  // The answer to an earlier question can have settled this one.
+  let result = await commitEdit(context, request);
+  if (result.joinQuestion) {
+    const joinAnswer = await askJoinQuestion(context, result.joinQuestion);
+    if (!joinAnswer) {
+      return null;
+    }
+    result = await commitEdit(context, {...request, joinAnswer});
+  }
+  return result.changes;
+}
+
 /**
  * Applies `edit(days, {now, today})`, which concerns `dates`, and commits it. The state changes only after the commit.
  * Resolves to the changed days, or to null if the user cancelled the "Same period" question.
  */
 export async function writeDiary(context, request) {
   const {joinQuestion, changes} = await commitEdit(context, request);
-  if (!joinQuestion) {
-    return changes;
-  }
-  const joinAnswer = await askJoinQuestion(context, joinQuestion);
-  return joinAnswer ? writeDiary(context, {...request, joinAnswer}) : null;
+  return joinQuestion ? context.enqueueJoinQuestion(() => commitWithJoinAnswer(context, request)) : changes;
 }

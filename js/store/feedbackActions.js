@@ -17,7 +17,12 @@ async function loadDrafts(context) {
 
 function updateDrafts(context, getNextDrafts) {
   return context.enqueueWrite(async () => {
-    const feedbackDrafts = getNextDrafts(await loadDrafts(context));
+    const storedDrafts = await loadDrafts(context);
+    const feedbackDrafts = getNextDrafts(storedDrafts);
+    // A response that arrives after Delete all data must not write a file.
+    if (storedDrafts.length === 0 && feedbackDrafts.length === 0) {
+      return;
+    }
     await context.documents.commitDocuments({feedback: feedbackDrafts.length > 0 ? feedbackDrafts : null});
     context.setState({feedbackDrafts});
   });

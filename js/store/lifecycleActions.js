@@ -9,19 +9,12 @@ import {refreshPermissionStatus, syncReminders} from './reminderActions';
 import {refreshLocalization} from './settingsActions';
 import {openDiary, requestErasure} from './startup';
 
-async function loadHistoryAndCleanUp(context) {
-  await loadHistory(context);
-  if (context.getState().isHistoryLoaded) {
-    await context.documents.deleteUnreferencedFiles();
-  }
-}
-
 /** Does the start-up work that Home does not wait for. */
 export async function finishStartup(context) {
   const tasks = [context.services.fileSharing.deleteSharedFiles()];
   if (context.getState().status === 'ready') {
     tasks.push(
-      loadHistoryAndCleanUp(context),
+      loadHistory(context),
       refreshPermissionStatus(context),
       syncReminders(context),
       sendQueuedFeedback(context),
@@ -35,6 +28,10 @@ export async function startApp(context) {
   await context.enqueueWrite(() => openDiary(context, {shouldLock: true}));
   trackEvent(context, 'app_opened');
   await finishStartup(context);
+  // Only a start deletes old files. Straight after a restore their replacements may not be on the disk yet.
+  if (context.getState().isHistoryLoaded) {
+    await runInBackground(context, context.documents.deleteUnreferencedFiles());
+  }
 }
 
 export async function deleteAllData(context) {

@@ -6,6 +6,7 @@ import {buildDays} from '../domain/days';
 import {getEditRange} from '../domain/edits/editRange';
 import {groupPeriods, MAX_CONTINUATION_DAYS} from '../domain/periods';
 import {yieldToEventLoop} from '../storage/yieldToEventLoop';
+import {syncReminders} from './reminderActions';
 
 const MONTH_PREFIX = 'month/';
 
@@ -98,6 +99,8 @@ async function readHistory(context) {
       const reports = (await readDocument(context, 'reports')) ?? [];
       addLoadedMonths(context, daysByMonth);
       setState({treatments, reports, isHistoryLoaded: true});
+      // If the latest period was deleted meanwhile, the expected start depends on a month that has just loaded.
+      syncReminders(context);
     }
   });
 }

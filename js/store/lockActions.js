@@ -6,19 +6,22 @@ const PIN_ITEM = 'pin';
 const FAILURES_ITEM = 'pinFailures';
 const NO_FAILURES = {count: 0, lastFailureMs: 0};
 
-export async function loadLock({services: {keyStore}, setState}, {shouldLock}) {
+export async function loadLock({services: {keyStore}, getState, setState}, {shouldLock}) {
   const [pin, failures] = await Promise.all([keyStore.getItem(PIN_ITEM), keyStore.getItem(FAILURES_ITEM)]);
   const isPinSet = pin !== null;
-  setState({isPinSet, isLocked: isPinSet && shouldLock, pinFailures: JSON.parse(failures) ?? NO_FAILURES});
+  const isLocked = isPinSet && (shouldLock || getState().isLocked);
+  setState({isPinSet, isLocked, pinFailures: JSON.parse(failures) ?? NO_FAILURES});
 }
 
 /** Resolves if `pin` is right. A wrong one is counted in the key store, so that the delay survives a restart. */
 export async function verifyPin({services: {keyStore}, getState, setState}, pin) {
+  const storedPin = await keyStore.getItem(PIN_ITEM);
+  // Nothing is awaited between reading and updating the count, so each concurrent attempt is counted.
   const previousFailures = getState().pinFailures;
   if (getRemainingDelayMs(previousFailures, Date.now()) > 0) {
     throw new ValidationError('pin_delayed', `the delay after ${previousFailures.count} failures has not elapsed`);
   }
-  if (pin !== (await keyStore.getItem(PIN_ITEM))) {
+  if (pin !== storedPin) {
     const pinFailures = {count: previousFailures.count + 1, lastFailureMs: Date.now()};
     setState({pinFailures});
     await keyStore.setItem(FAILURES_ITEM, JSON.stringify(pinFailures));

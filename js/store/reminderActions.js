@@ -36,8 +36,8 @@ export async function refreshPermissionStatus({services, setState}) {
 /** Saves `changes` to the settings, and asks for permission if they turn a reminder on. */
 export async function updateReminderSettings(context, changes) {
   if (changes.isReminderEnabled || changes.isExpectedStartReminderEnabled) {
-    context.setState({permissionStatus: await context.services.notifications.requestPermission()});
     await updateSettings(context, {...changes, isReminderOfferAnswered: true});
+    context.setState({permissionStatus: await context.services.notifications.requestPermission()});
   } else {
     await updateSettings(context, changes);
   }

@@ -27,6 +27,9 @@ function renderPdf({services, getState}, report) {
 /** Makes a report and holds it in memory as the draft. `options` are those of `buildReportModel`. */
 export async function createReport(context, options) {
   const state = context.getState();
+  if (!state.isHistoryLoaded) {
+    throw new Error('isHistoryLoaded is false, so the report would omit the unloaded months');
+  }
   const model = buildReportModel(state, {...options, createdAt: getNow()});
   const html = await renderReportHtml(model, state.localization);
   const draftReport = {id: uuid.v4(), model, html, language: state.localization.language};

@@ -70,7 +70,7 @@ export async function restoreBackup(context, backup, onProgress) {
       await context.documents.open();
     }
     await context.documents.replaceDocuments(documents, {keptNames: ['feedback'], onProgress});
-    await openDiary(context, {shouldLock: context.getState().isLocked});
+    await openDiary(context, {shouldLock: false});
   });
   // The diary is restored at this point, so a failure here must not be reported as a failed restore.
   await Promise.all([runInBackground(context, restoreSettings(context, backup)), finishStartup(context)]);

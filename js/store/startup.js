@@ -24,10 +24,19 @@ export async function finishPendingErasure(context) {
   await keyValueStore.removeItem(IS_DELETING_KEY);
 }
 
-/** Replaces the state with what is stored. A failure becomes the 'failed' status. */
+function resetState({services, getState, setState}, {shouldLock}) {
+  const {joinQuestion, isReminderPressPending, backgroundedAtMs, isPinSet, isLocked} = getState();
+  const lockState = shouldLock ? {} : {isPinSet, isLocked};
+  joinQuestion?.resolve(null);
+  setState({...createInitialState(services.device), isReminderPressPending, backgroundedAtMs, ...lockState});
+}
+
+/**
+ * Replaces the state with what is stored. A failure becomes the 'failed' status.
+ * With `shouldLock` a stored PIN locks the app. Otherwise the lock stays as it is.
+ */
 export async function openDiary(context, {shouldLock}) {
-  const {isReminderPressPending, backgroundedAtMs} = context.getState();
-  context.setState({...createInitialState(context.services.device), isReminderPressPending, backgroundedAtMs});
+  resetState(context, {shouldLock});
   try {
     await finishPendingErasure(context);
     await loadSettings(context);

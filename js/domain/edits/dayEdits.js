@@ -29,12 +29,16 @@ export function parseCupReading(text) {
   return fluidMl;
 }
 
-/** Stores "How the day went". `details` has `pain`, `isVeryTired`, `isDizzy`, `hasMissedPlans`, `note`, `cupFluidMl`. */
+/**
+ * Stores "How the day went". `details` has any of `pain`, `isVeryTired`, `isDizzy`, `hasMissedPlans`, `note` and
+ * `cupFluidMl`. An omitted field keeps its value.
+ */
 export function setDayDetails(days, {date, details}, today) {
-  const {note = '', cupFluidMl = []} = details;
+  const {record} = getDay(days, date);
+  const {note = '', cupFluidMl = []} = {...record, ...details};
   validatePastDate(date, today);
   validateTextLength(note.trim(), MAX_TEXT_LENGTH);
   // Like an entry, a cup reading replaces the day's status.
-  const bleedingStatus = cupFluidMl.length > 0 ? null : getDay(days, date).record.bleedingStatus;
+  const bleedingStatus = cupFluidMl.length > 0 ? null : record.bleedingStatus;
   return changeDayContent(days, date, {...details, note: note.trim(), cupFluidMl, bleedingStatus}, today);
 }

@@ -2,7 +2,7 @@ import {getLocalDate} from '../dates';
 import {getDay, updateDay} from '../days';
 import {ValidationError} from '../errors';
 import {findJoinedMethod} from '../methods';
-import {groupPeriods} from '../periods';
+import {findContainingPeriod, groupPeriods} from '../periods';
 import {validateEntryTime} from '../validation';
 import {changeDayContent} from './dayContent';
 import {reopenCurrentPeriod} from './periodEdits';
@@ -29,6 +29,16 @@ function insertEntry(days, entry) {
 function replaceEntry(days, entry) {
   const entries = getDay(days, entry.date).entries.map((stored) => (stored.id === entry.id ? entry : stored));
   return updateDay(days, entry.date, {entries});
+}
+
+/** A period that moves with its only entry would otherwise lose its mark and its dismissals. */
+function copyPeriodMarkers(days, fromDate, toDate, today) {
+  const periods = groupPeriods(days, today);
+  if (findContainingPeriod(periods, fromDate) !== findContainingPeriod(periods, toDate)) {
+    return days;
+  }
+  const {isIntermenstrual, dismissedPrompts} = getDay(days, fromDate).record;
+  return updateDay(days, toDate, {isIntermenstrual, dismissedPrompts});
 }
 
 export function findRating(days, date) {
@@ -70,5 +80,9 @@ export function updateEntry(days, {entry, changes}, now) {
     throw new ValidationError('duplicate_rating', `date ${nextEntry.date} already has a rating`);
   }
   // Inserting first lets the end marker follow an entry that moves to an earlier day of its period.
-  return deleteEntry(insertEntry(days, nextEntry), storedEntry, today);
+  let nextDays = insertEntry(days, nextEntry);
+  if (!getDay(days, nextEntry.date).isBleeding) {
+    nextDays = copyPeriodMarkers(nextDays, storedEntry.date, nextEntry.date, today);
+  }
+  return deleteEntry(nextDays, storedEntry, today);
 }

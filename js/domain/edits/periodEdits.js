@@ -32,7 +32,8 @@ export function continuePeriod(days, periodId, today) {
 /** "It began then": extends the period back to `startDate`. */
 export function backdatePeriodStart(days, {periodId, startDate}, today) {
   const period = getPeriodById(groupPeriods(days, today), periodId);
-  return connectBleedingDays(markBleedingDay(days, startDate), startDate, period.startDate);
+  const markedDays = fillUnknownDays(markBleedingDay(days, startDate), startDate, period.startDate);
+  return connectBleedingDays(markedDays, startDate, period.startDate);
 }
 
 function validateEndDate(periods, period, endDate, today) {
