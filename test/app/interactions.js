@@ -1,9 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 import {createNamePattern} from '../createNamePattern';
 
 // Longer than a screen transition and than the interval within which the app treats two taps as one.
 const SETTLE_MS = 700;
-const CONTROL_ROLE = /^(button|radio|checkbox|switch|link)$/;
+const DOUBLE_TAP_INTERVAL_MS = 150;
+export const CONTROL_ROLE = /^(button|radio|checkbox|switch|link)$/;
 
 export function advanceTime(durationMs = SETTLE_MS) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -41,4 +43,25 @@ export function typeText(label, text) {
 export async function pickValue(label, value) {
   await pressControls(label);
   await typeText('Picker value', value);
+}
+
+/** Presses `label`, and then `secondLabel` if the first press has not removed that control. */
+export async function doubleTapControl(label, secondLabel = label) {
+  await act(async () => fireEvent.press(getControl(label)));
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  await performAction(() => queryControls(secondLabel).forEach((control) => fireEvent.press(control)));
+}
+
+/** Presses Android's hardware back button. */
+export function pressBackButton() {
+  return performAction(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+export async function enterPin(pin) {
+  const keys = screen.getAllByLabelText(/^\d$/);
+  for (const digit of pin) {
+    await act(async () => fireEvent.press(keys.find((key) => key.props.accessibilityLabel === digit)));
+  }
+  await advanceTime();
+  await advanceTime();
 }

@@ -6,6 +6,10 @@ import {createFakeServices} from '../fakes/createFakeServices';
 import {advanceTime, performAction} from './interactions';
 
 export const TODAY = '2027-01-09';
+export const MINUTE_MS = 60 * 1000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+const READ_LATENCY_MS = 1000;
 const NOW = '2027-01-09T12:00:00+01:00';
 
 const appStateListeners = new Set();
@@ -38,7 +42,7 @@ export async function restartApp(services) {
   await renderApp(services);
 }
 
-function changeAppState(appState) {
+export function changeAppState(appState) {
   return performAction(() => appStateListeners.forEach((listener) => listener(appState)));
 }
 
@@ -48,4 +52,21 @@ export async function suspendApp(durationMs) {
   await changeAppState('background');
   jest.setSystemTime(returnTimeMs);
   await changeAppState('active');
+}
+
+/**
+ * Delays each file read, so that the app renders the states between reads, as on a phone.
+ * Without latency, `act` merges them into one render.
+ */
+export function addReadLatency({files}) {
+  const {readFile} = files;
+  files.readFile = async (fileName) => {
+    await new Promise((resolve) => setTimeout(resolve, READ_LATENCY_MS));
+    return readFile(fileName);
+  };
+}
+
+/** Advances time until `text` is on the screen. Use it after `addReadLatency`. */
+export function waitForText(text) {
+  return screen.findByText(text, {}, {interval: READ_LATENCY_MS, timeout: MINUTE_MS});
 }
