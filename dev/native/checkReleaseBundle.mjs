@@ -9,6 +9,7 @@ const ENTRY_FILE = 'index.js';
 // A reserved domain (RFC 2606). The bundle is compiled and never executed.
 const API_URL = 'https://api.milli.example';
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test', 'bench', 'server', 'node_modules/react-native-web'];
+const BUILD_DIRECTORY_PATTERN = /\/(src|lib\/module|lib\/commonjs)\/(.+)\.[jt]sx?$/;
 const HERMESC_PATHS = {darwin: 'osx-bin/hermesc', linux: 'linux64-bin/hermesc', win32: 'win64-bin/hermesc.exe'};
 
 function buildBundle(platform, bundlePath, sourceMapPath) {
@@ -29,6 +30,17 @@ function isDevelopmentSource(sourcePath) {
   return DEVELOPMENT_DIRECTORIES.some((directory) => sourcePath.startsWith(resolvePath(directory) + path.sep));
 }
 
+/** Two builds of one library have separate React contexts, so a hook of one ignores the other's provider. */
+function checkDuplicateModules(sources) {
+  const sourceByModuleName = new Map();
+  for (const sourcePath of sources) {
+    const moduleName = path.relative(resolvePath(), sourcePath).replace(BUILD_DIRECTORY_PATTERN, '/$2');
+    const duplicatePath = sourceByModuleName.get(moduleName);
+    assert.ok(!duplicatePath, `The bundle contains both ${duplicatePath} and ${sourcePath}`);
+    sourceByModuleName.set(moduleName, sourcePath);
+  }
+}
+
 function checkSources(sourceMapPath) {
   const {sources} = readJson(sourceMapPath);
   // isDevelopmentSource matches absolute paths only.
@@ -36,6 +48,7 @@ function checkSources(sourceMapPath) {
 
   const developmentSources = sources.filter(isDevelopmentSource);
   assert.ok(developmentSources.length === 0, `The bundle contains development code:\n${developmentSources.join('\n')}`);
+  checkDuplicateModules(sources);
 }
 
 function compileBytecode(bundlePath, bytecodePath) {

@@ -1,3 +1,4 @@
+import {Buffer} from 'node:buffer';
 import {posix} from 'node:path';
 
 const IOS_CONTAINER = '/var/mobile/Containers/Data/Application/Milli';
