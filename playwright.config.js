@@ -5,7 +5,7 @@ const {getChromiumLaunchOptions} = require('./dev/chromiumLaunchOptions');
 // The ports and the database differ from those of `npm run dev`, so that both can run at once.
 const PREVIEW_PORT = 8090;
 const API_PORT = 3090;
-const DATABASE_NAME = 'milli_browser_test';
+const DATABASE_URL = getDatabaseUrl('milli_browser_test');
 
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
@@ -13,6 +13,8 @@ module.exports = defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.js',
   outputDir: 'build/browser-tests',
+  metadata: {databaseUrl: DATABASE_URL},
+  fullyParallel: true,
   workers: 2,
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
@@ -35,7 +37,7 @@ module.exports = defineConfig({
       command: 'npm run --silent api',
       cwd: __dirname,
       url: `http://127.0.0.1:${API_PORT}/health`,
-      env: {PORT: String(API_PORT), DATABASE_URL: getDatabaseUrl(DATABASE_NAME), LOG_LEVEL: 'warn'},
+      env: {PORT: String(API_PORT), DATABASE_URL, LOG_LEVEL: 'warn'},
       // Shows the API's message about a missing prerequisite.
       stdout: 'pipe',
     },

@@ -3,6 +3,16 @@
 import {addDays, createTimestamp} from '../../js/domain/dates';
 import {buildChangeEntries} from '../../js/domain/entries';
 
+export const DEFAULT_PROFILE = {
+  id: 'profile',
+  cycleLengthDays: 28,
+  periodLengthDays: 5,
+  lastPeriodStart: null,
+  productTypes: ['pad', 'tampon'],
+  method: 'pictogram',
+  analyticsOptIn: false,
+};
+
 const FIRST_CHANGE_HOUR = 7;
 const WAKING_HOUR_COUNT = 16;
 const HEAVY_CHANGE_COUNT = 5;

@@ -50,7 +50,12 @@ function buildIrregularSample(today) {
 
 function buildCupSample(today) {
   const startDates = [-64, -36, -8].map((offset) => addDays(today, offset));
-  const records = {0: {cupFluidMl: [15]}, 1: {cupFluidMl: [30, 25, 20], pain: 'moderate'}, 2: {cupFluidMl: [20, 15]}};
+  const records = {
+    0: {cupFluidMl: [15]},
+    1: {cupFluidMl: [30, 25, 20], pain: 'moderate'},
+    2: {cupFluidMl: [20, 15]},
+    4: END,
+  };
   return {
     profile: {productTypes: ['pad', 'other']},
     entries: startDates.flatMap((date) => buildChanges(date, '3 54 4 32 1', ['pad_night', 'pad_normal'])),

@@ -3,16 +3,7 @@ import {buildDays, flattenDays, sliceMonth} from '../../js/domain/days';
 import {createDocumentStore} from '../../js/storage/documentStore';
 import {getNow} from '../../js/store/clock';
 import {getMonthDocumentName} from '../../js/store/loading';
-
-const DEFAULT_PROFILE = {
-  id: 'profile',
-  cycleLengthDays: 28,
-  periodLengthDays: 5,
-  lastPeriodStart: null,
-  productTypes: ['pad', 'tampon'],
-  method: 'pictogram',
-  analyticsOptIn: false,
-};
+import {DEFAULT_PROFILE} from './sampleBuilders';
 
 function assignIds(records, prefix) {
   return records.map((record, index) => ({id: `${prefix}-${index}`, ...record}));

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {useIsLargeText} from '../hooks/useFontScale';
+import {useIsLargeText} from '../hooks/useDisplay';
 import {RADIUS} from '../theme/tokens';
 import {useAppTheme} from '../theme/useAppTheme';
 import {Icon} from './Icon';

@@ -2,7 +2,8 @@ import {useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import {getBarHeight, getScaleMaximum} from '../domain/chartGeometry';
-import {useFontScale} from '../hooks/useFontScale';
+import {useFontScale} from '../hooks/useDisplay';
+import {useLocalization} from '../hooks/useLocalization';
 import {SPACING, TEXT_STYLES} from '../theme/tokens';
 import {useAppTheme} from '../theme/useAppTheme';
 import {BarColumn} from './BarColumn';
@@ -13,14 +14,28 @@ import {Text} from './Text';
  * sideways and starts with `visibleIndex` in view. `describeItem` returns `{valueLabel, label, accessibleName,
  * isEmphasized}`. `threshold` is `{value, label}`.
  */
-export function BarChart({items, describeItem, plotHeight, minColumnWidth, scaleMaximum, threshold, visibleIndex = 0}) {
+export function BarChart({
+  items,
+  describeItem,
+  plotHeight,
+  minColumnWidth,
+  minColumnCount = 1,
+  scaleMaximum,
+  threshold,
+  visibleIndex = 0,
+}) {
+  const {t} = useLocalization();
   const {colors} = useAppTheme();
   const fontScale = useFontScale();
   const [listWidth, setListWidth] = useState(0);
   const maximum = scaleMaximum ?? getScaleMaximum([...items.map((item) => item.totalHundredths), threshold?.value]);
-  const columnWidth = Math.max(minColumnWidth * fontScale, Math.floor(listWidth / items.length));
+  const columnWidth = Math.max(
+    minColumnWidth * fontScale,
+    Math.floor(listWidth / Math.max(minColumnCount, items.length)),
+  );
   const firstIndex =
     listWidth === 0 ? 0 : Math.max(0, visibleIndex + 1 - Math.max(1, Math.floor(listWidth / columnWidth)));
+  const isScrollable = listWidth > 0 && columnWidth * items.length > listWidth;
   const labelHeight = TEXT_STYLES.microLabel.lineHeight * fontScale;
   const plotAreaHeight = plotHeight + labelHeight;
   const thresholdTop = threshold ? plotAreaHeight - getBarHeight(threshold.value, maximum, plotHeight) : 0;
@@ -55,6 +70,15 @@ export function BarChart({items, describeItem, plotHeight, minColumnWidth, scale
           getItemLayout={(_, index) => ({length: columnWidth, offset: columnWidth * index, index})}
           windowSize={5}
         />
+        {isScrollable && (
+          <Text
+            aria-hidden
+            variant="micro"
+            color="mutedText"
+            align="center"
+            style={styles.scrollHint}
+          >{`‹  ${t('common.swipeForMore')}  ›`}</Text>
+        )}
       </View>
       {threshold && (
         <Text variant="micro" color="mutedText" style={{marginTop: thresholdTop - labelHeight / 2}}>
@@ -67,6 +91,7 @@ export function BarChart({items, describeItem, plotHeight, minColumnWidth, scale
 
 const styles = StyleSheet.create({
   chart: {flexDirection: 'row', gap: SPACING.sm},
+  scrollHint: {marginTop: 6},
   plot: {flex: 1},
   thresholdLine: {position: 'absolute'},
 });

@@ -18,7 +18,16 @@ const VARIANTS = {
   inverseText: {foreground: 'inversePrimary'},
 };
 
-export function Button({label, onPress, variant = 'primary', icon, isDisabled = false, isBusy = false, style}) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled = false,
+  isBusy = false,
+  isSmall = false,
+  style,
+}) {
   const {colors} = useAppTheme();
   const handlePress = useSinglePress(onPress);
   const {background, foreground} = VARIANTS[isDisabled ? 'disabled' : variant];
@@ -33,7 +42,7 @@ export function Button({label, onPress, variant = 'primary', icon, isDisabled = 
     >
       {isBusy && <ActivityIndicator aria-hidden size={18} color={colors[foreground]} />}
       {icon && !isBusy && <Icon name={icon} color={foreground} size={22} />}
-      <Text variant="button" color={foreground} align="center" style={styles.label}>
+      <Text variant={isSmall ? 'smallLabel' : 'button'} color={foreground} align="center" style={styles.label}>
         {label}
       </Text>
     </Touchable>

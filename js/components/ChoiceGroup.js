@@ -1,12 +1,17 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrow} from '../hooks/useDisplay';
 import {SPACING} from '../theme/tokens';
 import {Text} from './Text';
 import {Tile} from './Tile';
 
+const MAX_NARROW_COLUMN_COUNT = 3;
+
 /** A radio group of text tiles. `options` are `{value, label}`. Tiles wrap when their labels do not fit in a row. */
 export function ChoiceGroup({label, options, value, onChange, columnCount = options.length}) {
+  const isNarrow = useIsNarrow();
+  const fittingCount = isNarrow && columnCount > MAX_NARROW_COLUMN_COUNT ? columnCount / 2 : columnCount;
   // Slightly under an equal share, so that pixel rounding cannot wrap the last tile.
-  const minWidth = `${99.5 / columnCount}%`;
+  const minWidth = `${99.5 / fittingCount}%`;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -30,5 +35,5 @@ export function ChoiceGroup({label, options, value, onChange, columnCount = opti
 const styles = StyleSheet.create({
   group: {flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs},
   cell: {flexGrow: 1, maxWidth: '100%', padding: SPACING.xs},
-  tile: {paddingHorizontal: 6, paddingVertical: SPACING.xs},
+  tile: {padding: SPACING.xs},
 });

@@ -18,7 +18,8 @@ export function DailyChart({dailyTotals, scaleMaximum}) {
       items={dailyTotals}
       describeItem={describeDay}
       plotHeight={88}
-      minColumnWidth={30}
+      minColumnWidth={28}
+      minColumnCount={7}
       scaleMaximum={scaleMaximum}
     />
   );

@@ -1,16 +1,17 @@
 import {Children} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useIsLargeText} from '../hooks/useFontScale';
+import {useIsLargeText, useIsNarrow} from '../hooks/useDisplay';
 import {SPACING} from '../theme/tokens';
 
-/** Lays figures out in `columnCount` columns, or in one at large text sizes. */
+/** Lays figures out in `columnCount` columns: in two on a narrow screen, and in one at large text sizes. */
 export function FigureRow({columnCount = 2, children}) {
   const isLargeText = useIsLargeText();
-  const minWidth = isLargeText ? '100%' : `${Math.floor(100 / columnCount)}%`;
+  const fittingCount = useIsNarrow() ? 2 : columnCount;
+  const width = isLargeText ? '100%' : `${99.5 / fittingCount}%`;
   return (
     <View style={styles.row}>
       {Children.toArray(children).map((figure) => (
-        <View key={figure.key} style={[styles.cell, {minWidth}]}>
+        <View key={figure.key} style={{width}}>
           {figure}
         </View>
       ))}
@@ -20,5 +21,4 @@ export function FigureRow({columnCount = 2, children}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md},
-  cell: {maxWidth: '100%', paddingRight: SPACING.xs},
 });

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {useIsLargeText} from '../hooks/useFontScale';
+import {useIsLargeText} from '../hooks/useDisplay';
 import {SPACING} from '../theme/tokens';
 import {Icon} from './Icon';
 import {IconBadge} from './IconBadge';
@@ -7,8 +7,20 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 /** A row of a ListCard. It starts with its `picture` or `icon`, and ends in its `value`, `trailing` or a chevron. */
-export function ListRow({icon, picture, tone, title, subtitle, value, trailing, onPress, ...touchableProps}) {
+export function ListRow({
+  icon,
+  picture,
+  tone,
+  title,
+  subtitle,
+  value,
+  trailing,
+  isTrailingWide = false,
+  onPress,
+  ...touchableProps
+}) {
   const isLargeText = useIsLargeText();
+  const isStacked = isLargeText && isTrailingWide;
   const valueText = value ? (
     <Text variant="button" color="primary" style={styles.value}>
       {value}
@@ -30,9 +42,9 @@ export function ListRow({icon, picture, tone, title, subtitle, value, trailing, 
           ) : null}
         </View>
         {valueText}
-        {isLargeText && trailing}
+        {isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {!isLargeText && trailing}
+      {!isStacked && trailing}
       {onPress && !value && !trailing && <Icon name="chevron-right" color="mutedText" size={22} />}
     </>
   );
@@ -70,6 +82,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  stackedTrailing: {width: '100%', alignItems: 'flex-start'},
   titles: {flexShrink: 1},
   value: {flexShrink: 1},
 });

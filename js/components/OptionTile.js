@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {useIsLargeText} from '../hooks/useFontScale';
+import {useIsLargeText} from '../hooks/useDisplay';
 import {SPACING} from '../theme/tokens';
 import {Icon} from './Icon';
 import {Text} from './Text';

@@ -7,11 +7,6 @@ export function PickerRow({mode = 'date', title, subtitle, value, valueLabel, mi
   const [isOpen, setIsOpen] = useState(false);
   const icon = mode === 'date' ? 'calendar-outline' : 'clock-outline';
 
-  function handleConfirm(pickedValue) {
-    setIsOpen(false);
-    onChange(pickedValue);
-  }
-
   return (
     <>
       <ListRow icon={icon} title={title} subtitle={subtitle} value={valueLabel} onPress={() => setIsOpen(true)} />
@@ -22,7 +17,7 @@ export function PickerRow({mode = 'date', title, subtitle, value, valueLabel, mi
           value={value}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
-          onConfirm={handleConfirm}
+          onConfirm={onChange}
           onDismiss={() => setIsOpen(false)}
         />
       )}

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {countCharacters} from '../domain/validation';
 import {useAnnouncement} from '../hooks/useAnnouncement';
-import {useFontScale} from '../hooks/useFontScale';
+import {useFontScale} from '../hooks/useDisplay';
 import {useLocalization} from '../hooks/useLocalization';
 import {BUTTON_HEIGHT, FONTS, RADIUS, SPACING} from '../theme/tokens';
 import {useAppTheme} from '../theme/useAppTheme';

@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 import {splitIntoChunks} from './collections';
 import {getExpectedStartDate} from './cycles';
-import {getDay} from './days';
+import {getMonth} from './dates';
+import {getDay, sliceMonth} from './days';
 import {roundToMl} from './estimates';
 import {findContainingPeriod} from './periods';
 
@@ -48,4 +49,12 @@ export function buildMonthGrid({days, periods, profile}, month, firstWeekday) {
   return splitIntoChunks(cells, DAYS_PER_WEEK).map((week) =>
     week.concat(Array(DAYS_PER_WEEK - week.length).fill(null)),
   );
+}
+
+/** Returns the date to select when `month` opens: today, otherwise its first bleeding day, otherwise its first day. */
+export function getDefaultDate({days, today}, month) {
+  if (getMonth(today) === month) {
+    return today;
+  }
+  return sliceMonth(days, month).find((day) => day.isBleeding)?.date ?? `${month}-01`;
 }

@@ -1,5 +1,6 @@
 import {isRegularPeriod, listIntervals} from './cycles';
 import {getValueRange, sumValues} from './numbers';
+import {findOpenPeriod} from './periods';
 
 /** Means and presets use only closed regular periods that have entries. */
 export function isCompletedPeriod(period) {
@@ -29,11 +30,21 @@ function findHighestTotal(periods) {
   };
 }
 
+/** An open period counts only once it has outlasted every closed one. The maximum is then open-ended. */
+function getDurationRange(periods) {
+  const closedPeriods = periods.filter((period) => period.state === 'closed');
+  const range = getValueRange(closedPeriods.map((period) => period.lengthDays));
+  const openPeriod = findOpenPeriod(periods);
+  if (range && openPeriod && openPeriod.lengthDays > range.max) {
+    return {min: range.min, max: openPeriod.lengthDays, isOpenEnded: true};
+  }
+  return range;
+}
+
 /** Returns how much, how long and how often for the regular periods in `periods`. */
 export function summarizePattern(periods) {
   const regularPeriods = periods.filter(isRegularPeriod);
   const estimatedPeriods = regularPeriods.filter((period) => period.method !== null);
-  const closedPeriods = regularPeriods.filter((period) => period.state === 'closed');
   const intervals = listIntervals(periods);
   const cycles = intervals.filter((interval) => interval.type === 'cycle');
   const cycleDays = getValueRange(cycles.map((cycle) => cycle.lengthDays));
@@ -41,7 +52,7 @@ export function summarizePattern(periods) {
     highest: findHighestTotal(estimatedPeriods),
     estimatedCount: estimatedPeriods.length,
     flaggedCount: estimatedPeriods.filter((period) => period.isFlagged).length,
-    durationDays: getValueRange(closedPeriods.map((period) => period.lengthDays)),
+    durationDays: getDurationRange(regularPeriods),
     cycleDays,
     cycleVariationDays: cycles.length >= 2 ? cycleDays.max - cycleDays.min : null,
     excludedIntervals: intervals.filter((interval) => interval.type !== 'cycle'),

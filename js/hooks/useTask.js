@@ -3,17 +3,27 @@ import {ValidationError} from '../domain/errors';
 import {useActions} from './useApp';
 import {useLatestRef} from './useLatestRef';
 
-/**
- * Returns `[runTask, isRunning]` for an async function. A call is ignored while another is running.
- * A failure is shown in the notice bar, with a retry unless the input was invalid.
- */
-export function useTask(task) {
-  const {showError, dismissError} = useActions();
+/** Wraps an async function so that its failure is shown in the notice bar, with a retry unless the input was invalid. */
+export function useConcurrentTask(task) {
+  const {showError} = useActions();
   const taskRef = useLatestRef(task);
+
+  return async function runTask(...args) {
+    try {
+      await taskRef.current(...args);
+    } catch (error) {
+      showError(error, error instanceof ValidationError ? null : () => runTask(...args));
+    }
+  };
+}
+
+/** Like `useConcurrentTask`, but ignores a call while another is running. Returns `[runTask, isRunning]`. */
+export function useTask(task) {
+  const {dismissError} = useActions();
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  async function runTask(...args) {
+  const runTask = useConcurrentTask(async (...args) => {
     if (isRunningRef.current) {
       return;
     }
@@ -21,14 +31,12 @@ export function useTask(task) {
     setIsRunning(true);
     dismissError();
     try {
-      await taskRef.current(...args);
-    } catch (error) {
-      showError(error, error instanceof ValidationError ? null : () => runTask(...args));
+      await task(...args);
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);
     }
-  }
+  });
 
   return [runTask, isRunning];
 }

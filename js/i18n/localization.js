@@ -25,12 +25,12 @@ export function formatAmount(hundredths, isLowerBound = false) {
   return isLowerBound ? `≥${ml}` : String(ml);
 }
 
-/** Formats `{min, max}` as '6–8', or as '6' if they are equal. */
+/** Formats `{min, max, isOpenEnded}` as '6–8' or '6–19+', or as '6' if both are equal. */
 export function formatValueRange(range) {
   if (range === null) {
     return NO_VALUE;
   }
-  return range.min === range.max ? String(range.min) : `${range.min}–${range.max}`;
+  return range.min === range.max ? String(range.min) : `${range.min}–${range.max}${range.isOpenEnded ? '+' : ''}`;
 }
 
 /** Returns the translator and formatters for `languageSetting`, which is 'system' or one of LANGUAGES. */

@@ -13,7 +13,6 @@ export function selectTodayMethod({periods, today, profile}) {
   return getMethodForDate(periods, today, profile);
 }
 
-/** The input of the calendar, the statistics and the report. */
-export function selectDiary({days, periods, treatments, profile, today}) {
-  return {days, periods, treatments, profile, today};
+export function selectDiary({days, periods, profile, today}) {
+  return {days, periods, profile, today};
 }

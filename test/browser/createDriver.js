@@ -38,7 +38,7 @@ export function createDriver(page, language = 'en') {
   }
 
   function typeText(label, text) {
-    return phone.getByRole('textbox', {name: label}).fill(text);
+    return phone.getByLabel(label, {exact: true}).fill(text);
   }
 
   async function pickValue(label, value) {

@@ -1,29 +1,34 @@
+import {splitIntoChunks} from '../../domain/collections';
 import {sumValues} from '../../domain/numbers';
 import {getSpanText} from '../content/spans';
 
-const MAX_ONE_PAGE_PERIOD_COUNT = 3;
-// What fits on one page at the regular font size.
-const MAX_TABLE_COUNT = 2;
-const MAX_CHART_DAY_COUNT = 36;
-const MAX_TEXT_LINE_COUNT = 10;
-const CHARACTERS_PER_LINE = 110;
+// Heights at the regular font size, in lines of body text.
+const AVAILABLE_LINE_COUNT = 34;
 const LINES_PER_HEADING = 2;
+const LINES_PER_TABLE_ROW = 1.6;
+const LINES_PER_CHART_ROW = 8;
+
+const CHARACTERS_PER_LINE = 110;
+const DAYS_PER_CHART_ROW = 36;
+const TABLES_PER_ROW = 2;
 
 function countSectionLines({paragraphs}) {
   const lines = paragraphs.flatMap((spans) => spans.map(getSpanText).join('').split('\n'));
   return LINES_PER_HEADING + sumValues(lines.map((line) => Math.floor(line.length / CHARACTERS_PER_LINE) + 1));
 }
 
-/** True if a report of up to three periods needs the smaller font size to stay on one page. */
+function countTableLines({rows, note}) {
+  return LINES_PER_HEADING + LINES_PER_TABLE_ROW * (rows.length + (note ? 2 : 1));
+}
+
+/** True if the parts of `content` that vary in height would not fit on one page at the regular font size. */
 export function needsCompactLayout({periodTable, tables, charts, sections}) {
-  if (periodTable.rows.length > MAX_ONE_PAGE_PERIOD_COUNT + 1) {
-    return false;
-  }
-  return (
-    // The preset of three periods adds the ongoing one.
-    periodTable.rows.length > MAX_ONE_PAGE_PERIOD_COUNT ||
-    tables.length > MAX_TABLE_COUNT ||
-    sumValues(charts.items.map((item) => item.dailyTotals.length)) > MAX_CHART_DAY_COUNT ||
-    sumValues(sections.map(countSectionLines)) > MAX_TEXT_LINE_COUNT
-  );
+  const chartDayCount = sumValues(charts.items.map((item) => item.dailyTotals.length));
+  const lineCounts = [
+    LINES_PER_TABLE_ROW * periodTable.rows.length,
+    LINES_PER_CHART_ROW * Math.ceil(chartDayCount / DAYS_PER_CHART_ROW),
+    ...splitIntoChunks(tables, TABLES_PER_ROW).map((rowTables) => Math.max(...rowTables.map(countTableLines))),
+    ...sections.map(countSectionLines),
+  ];
+  return sumValues(lineCounts) > AVAILABLE_LINE_COUNT;
 }

@@ -10,13 +10,17 @@ const BAR_WIDTH_RATIO = 0.7;
 const PLOT_HEIGHT = 84;
 const COMPACT_PLOT_HEIGHT = 48;
 const LABEL_HEIGHT = 15;
-const CHARTS_PER_ROW = 3;
+const CHARTS_PER_ROW = 4;
+
+// The chart of a short period is as wide as its caption.
+const CAPTION_COLUMN_COUNT = 5;
 
 /** Narrows the columns until CHARTS_PER_ROW charts of average length share a row. */
 function getColumnWidth(items) {
   const chartCount = Math.min(items.length, CHARTS_PER_ROW);
-  const meanDayCount = sumValues(items.map((item) => item.dailyTotals.length)) / items.length;
-  const width = Math.floor((CONTENT_WIDTH - (chartCount - 1) * CHART_GAP) / (chartCount * meanDayCount));
+  const dayCounts = items.map((item) => Math.max(item.dailyTotals.length, CAPTION_COLUMN_COUNT));
+  const meanDayCount = sumValues(dayCounts) / items.length;
+  const width = Math.floor((CONTENT_WIDTH - chartCount * CHART_GAP) / (chartCount * meanDayCount));
   return Math.min(COLUMN_WIDTH_RANGE.max, Math.max(COLUMN_WIDTH_RANGE.min, width));
 }
 

@@ -43,7 +43,10 @@ function renderFlag({title, text}) {
 }
 
 function renderSection({title, paragraphs}) {
-  return markup`<h2>${title}</h2>${paragraphs.map((spans) => markup`<p>${spans.map(renderSpan)}</p>`)}`;
+  return markup`<section class="text">
+    <h2>${title}</h2>
+    <div>${paragraphs.map((spans) => markup`<p>${spans.map(renderSpan)}</p>`)}</div>
+  </section>`;
 }
 
 /** Resolves to a complete HTML document for A4 paper. It loads nothing and runs no script. */

@@ -40,8 +40,8 @@ td { border-bottom: 1px solid ${border}; vertical-align: top; }
 td + td { white-space: nowrap; }
 th:last-child, td:last-child { padding-right: 0; }
 .note { margin-top: 0.4rem; font-size: 0.88rem; }
-.charts { margin-right: -${CHART_GAP}px; }
-figure { display: inline-block; margin: 0.2rem ${CHART_GAP}px 0.2rem 0; vertical-align: bottom; break-inside: avoid; }
+.charts { margin: -0.4rem -${CHART_GAP}px 0 0; }
+figure { display: inline-block; margin: 0.6rem ${CHART_GAP}px 0 0; vertical-align: bottom; break-inside: avoid; }
 figcaption { font-weight: 600; }
 figure svg { display: block; font-size: 10.5px; text-anchor: middle; overflow: visible; }
 .bar { fill: ${bands.at(-1)}; }
@@ -50,7 +50,10 @@ figure svg { display: block; font-size: 10.5px; text-anchor: middle; overflow: v
 .tables { margin-right: -24px; }
 .tables section { display: inline-block; width: 50%; padding-right: 24px; vertical-align: top; break-inside: avoid; }
 .tables section.wide { display: block; width: 100%; }
-footer { margin-top: 1.5rem; padding-top: 0.6rem; border-top: 1px solid ${border}; font-size: 0.84rem; break-inside: avoid; }
+.compact h2 { margin-top: 1rem; }
+.compact .text { display: flex; margin-top: 0.7rem; }
+.compact .text h2 { flex: none; width: 150px; margin: 0; font-size: 1rem; }
+footer { margin-top: 1.5rem; padding-top: 0.6rem; border-top: 1px solid ${border}; font-size: 0.86rem; break-inside: avoid; break-before: avoid; }
 .appendix { break-before: page; }
 .appendix table { font-size: 11px; }
 .appendix td { padding-block: 2px; }

@@ -7,12 +7,15 @@ import {LoadingState} from '../../components/LoadingState';
 import {Paragraph} from '../../components/Paragraph';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
+import {splitIntoChunks} from '../../domain/collections';
 import {useActions} from '../../hooks/useApp';
 import {useAsyncValue} from '../../hooks/useAsyncValue';
 import {useLocalization} from '../../hooks/useLocalization';
 import {SPACING} from '../../theme/tokens';
 import {PinGate} from '../lock/PinGate';
 import {ExportButton} from './ExportButton';
+
+const GROUPS_PER_LINE = 2;
 
 function RecoveryCode({navigation}) {
   const {t} = useLocalization();
@@ -28,6 +31,7 @@ function RecoveryCode({navigation}) {
     );
   }
   const {code, groups, isConfirmed} = recoveryCode;
+  const lines = splitIntoChunks(groups, GROUPS_PER_LINE).map((lineGroups) => lineGroups.join('   '));
   const spelledCode = groups.map((group) => [...group].join(' ')).join(', ');
 
   async function storeCode() {
@@ -52,7 +56,7 @@ function RecoveryCode({navigation}) {
           align="center"
           style={styles.code}
         >
-          {groups.join('   ')}
+          {lines.join('\n')}
         </Text>
       </Card>
       <Banner icon="key-alert-outline" message={t('recoveryCode.warning')} />
@@ -71,5 +75,5 @@ export function RecoveryCodeScreen(props) {
 }
 
 const styles = StyleSheet.create({
-  code: {paddingVertical: SPACING.sm, fontSize: 22, lineHeight: 40, letterSpacing: 2},
+  code: {paddingVertical: SPACING.sm, fontSize: 22, lineHeight: 36, letterSpacing: 2},
 });

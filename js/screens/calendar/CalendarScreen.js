@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {Button} from '../../components/Button';
 import {HistoryGate} from '../../components/HistoryGate';
 import {Screen} from '../../components/Screen';
-import {getMonth} from '../../domain/dates';
 import {getMethodForDate} from '../../domain/methods';
 import {getEarliestEntryDate} from '../../domain/validation';
 import {useDiary} from '../../hooks/useDiary';
@@ -14,14 +13,8 @@ import {MonthCard} from './MonthCard';
 function Calendar({navigation}) {
   const {t} = useLocalization();
   const {periods, profile, today} = useDiary();
-  const [month, setMonth] = useState(getMonth(today));
   const [selectedDate, setSelectedDate] = useState(today);
   const canAddEntry = selectedDate <= today && selectedDate >= getEarliestEntryDate(today);
-
-  function showToday() {
-    setMonth(getMonth(today));
-    setSelectedDate(today);
-  }
 
   function openForm() {
     navigation.navigate(FORM_ROUTE_BY_METHOD[getMethodForDate(periods, selectedDate, profile)], {date: selectedDate});
@@ -30,10 +23,10 @@ function Calendar({navigation}) {
   return (
     <Screen
       title={t('calendar.title')}
-      headerAction={<Button variant="text" label={t('common.today')} onPress={showToday} />}
+      headerAction={<Button variant="text" label={t('common.today')} onPress={() => setSelectedDate(today)} />}
       footer={canAddEntry && <Button variant="tonal" icon="plus" label={t('calendar.add')} onPress={openForm} />}
     >
-      <MonthCard month={month} selectedDate={selectedDate} onChangeMonth={setMonth} onSelectDate={setSelectedDate} />
+      <MonthCard selectedDate={selectedDate} onSelectDate={setSelectedDate} />
       <DayPanel date={selectedDate} />
     </Screen>
   );

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {getBandIndex} from '../../domain/calendar';
-import {useIsLargeText} from '../../hooks/useFontScale';
+import {useIsNarrow} from '../../hooks/useDisplay';
 import {useLocalization} from '../../hooks/useLocalization';
 import {formatAmount} from '../../i18n/localization';
 import {FONTS} from '../../theme/tokens';
@@ -26,7 +26,7 @@ function describeCell({date, type, totalHundredths}, {isToday, isSelected}, {t, 
 export const DayCell = memo(function DayCellView({cell, today, isSelected, onSelect}) {
   const localization = useLocalization();
   const {colors} = useAppTheme();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const {date, type, totalHundredths} = cell;
   const isMeasured = type === 'measured';
   const isToday = date === today;
@@ -59,7 +59,7 @@ export const DayCell = memo(function DayCellView({cell, today, isSelected, onSel
       </Text>
       {isMeasured ? (
         <Text variant="microLabel" color={color} style={styles.amount}>
-          {isLargeText || amount.length > 2 ? amount : `${amount}\u202FmL`}
+          {isNarrow || amount.length > 2 ? amount : `${amount}\u202FmL`}
         </Text>
       ) : (
         <View style={getMarkStyle(type, colors)} />

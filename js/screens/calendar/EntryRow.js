@@ -19,7 +19,8 @@ export const EntryRow = memo(function EntryRowView({entry}) {
   const navigation = useNavigation();
   const {deleteEntry, showNotice} = useActions();
   const [isConfirming, setIsConfirming] = useState(false);
-  const title = joinDetails([getEntryName(entry, localization), formatVolume(estimateEntryHundredths(entry))]);
+  const unbreakableVolume = formatVolume(estimateEntryHundredths(entry)).replace(' ', '\u00A0');
+  const title = joinDetails([getEntryName(entry, localization), unbreakableVolume]);
   const details = describeEntry(entry, localization);
 
   const [confirmDeletion] = useTask(async () => {
@@ -50,7 +51,14 @@ export const EntryRow = memo(function EntryRowView({entry}) {
 
   return (
     <>
-      <ListRow icon="water-outline" picture={picture} title={title} subtitle={details} trailing={buttons} />
+      <ListRow
+        icon="water-outline"
+        picture={picture}
+        title={title}
+        subtitle={details}
+        trailing={buttons}
+        isTrailingWide
+      />
       {isConfirming && (
         <ConfirmDialog
           title={t('calendar.deleteTitle')}

@@ -1,26 +1,23 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
-import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {buildMonthGrid} from '../../domain/calendar';
-import {addMonths} from '../../domain/dates';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {getMonth} from '../../domain/dates';
 import {useDiary} from '../../hooks/useDiary';
 import {useLocalization} from '../../hooks/useLocalization';
 import {SPACING} from '../../theme/tokens';
 import {DayCell} from './DayCell';
 import {Legend} from './Legend';
+import {MonthHeader} from './MonthHeader';
 
-export function MonthCard({month, selectedDate, onChangeMonth, onSelectDate}) {
-  const {t, formatDate, firstWeekday} = useLocalization();
+export function MonthCard({selectedDate, onSelectDate}) {
+  const {formatDate, firstWeekday} = useLocalization();
   const diary = useDiary();
+  const month = getMonth(selectedDate);
   const weeks = useMemo(() => buildMonthGrid(diary, month, firstWeekday), [diary, month, firstWeekday]);
-  const title = formatDate(`${month}-01`, 'monthWithYear');
   // The second week of a month is always complete.
   const weekdayInitials = weeks[1].map((cell) => formatDate(cell.date, 'weekday')[0]);
-
-  useAnnouncement(title);
 
   function renderCell(cell, columnIndex) {
     return (
@@ -34,21 +31,7 @@ export function MonthCard({month, selectedDate, onChangeMonth, onSelectDate}) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <IconButton
-          icon="chevron-left"
-          label={t('calendar.previousMonth')}
-          onPress={() => onChangeMonth(addMonths(month, -1))}
-        />
-        <Text role="heading" aria-level={2} variant="title" align="center" style={styles.column}>
-          {title}
-        </Text>
-        <IconButton
-          icon="chevron-right"
-          label={t('calendar.nextMonth')}
-          onPress={() => onChangeMonth(addMonths(month, 1))}
-        />
-      </View>
+      <MonthHeader selectedDate={selectedDate} onSelectDate={onSelectDate} />
       <View aria-hidden style={[styles.row, styles.weekdays]}>
         {weekdayInitials.map((initial, columnIndex) => (
           <Text key={columnIndex} variant="caption" color="mutedText" align="center" style={styles.column}>

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {Button} from '../../components/Button';
 import {ChoiceGroup} from '../../components/ChoiceGroup';
 import {DiscardGuard} from '../../components/DiscardGuard';
@@ -13,10 +12,11 @@ import {parseCupReading} from '../../domain/edits/dayEdits';
 import {MAX_TEXT_LENGTH, PAIN_LEVELS} from '../../domain/vocabulary';
 import {useActions} from '../../hooks/useApp';
 import {useDiary} from '../../hooks/useDiary';
+import {useFieldError} from '../../hooks/useFieldError';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useFormValues} from '../../hooks/useFormValues';
 import {useLocalization} from '../../hooks/useLocalization';
-import {describeError, SYMPTOM_FIELDS} from '../../i18n/descriptions';
+import {SYMPTOM_FIELDS} from '../../i18n/descriptions';
 import {CupReadings} from './CupReadings';
 
 const SYMPTOM_ICONS = {isVeryTired: 'sleep', isDizzy: 'weather-windy', hasMissedPlans: 'calendar-remove-outline'};
@@ -35,14 +35,13 @@ function getInitialValues(record) {
 
 export function DayDetailsScreen({route}) {
   const {date} = route.params;
-  const localization = useLocalization();
-  const {t, formatDate} = localization;
+  const {t, formatDate} = useLocalization();
   const {setDayDetails} = useActions();
   const {days, profile} = useDiary();
   const {record} = getDay(days, date);
   const {values, updateValues, hasChanges} = useFormValues(getInitialValues(record));
   const {typedReading, ...details} = values;
-  const [readingError, setReadingError] = useState(null);
+  const readingError = useFieldError('cup_reading_invalid');
 
   /** Moves the typed reading into the list and returns the list. Returns null if the text is not a reading. */
   function addTypedReading() {
@@ -54,14 +53,13 @@ export function DayDetailsScreen({route}) {
       updateValues({cupFluidMl, typedReading: ''});
       return cupFluidMl;
     } catch (error) {
-      setReadingError(error);
-      return null;
+      return readingError.captureError(error);
     }
   }
 
   function changeTypedReading(text) {
     updateValues({typedReading: text});
-    setReadingError(null);
+    readingError.clearError();
   }
 
   const {submitForm, isSaving, isSaved} = useFormSubmit(() => {
@@ -95,7 +93,7 @@ export function DayDetailsScreen({route}) {
         <CupReadings
           readings={details.cupFluidMl}
           typedText={typedReading}
-          errorMessage={readingError && describeError(readingError, localization)}
+          errorMessage={readingError.message}
           onChangeText={changeTypedReading}
           onAdd={addTypedReading}
           onRemove={(removedIndex) =>

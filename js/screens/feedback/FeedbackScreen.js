@@ -9,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {TextField} from '../../components/TextField';
 import {MAX_TEXT_LENGTH} from '../../domain/vocabulary';
 import {useActions, useAppState} from '../../hooks/useApp';
+import {useFieldError} from '../../hooks/useFieldError';
 import {useLocalization} from '../../hooks/useLocalization';
 import {useTask} from '../../hooks/useTask';
 import {SPACING} from '../../theme/tokens';
@@ -19,13 +20,23 @@ export function FeedbackScreen() {
   const {submitFeedback, getClientInfo, showNotice} = useActions();
   const drafts = useAppState((state) => state.feedbackDrafts) ?? [];
   const [text, setText] = useState('');
+  const textError = useFieldError('feedback_blank');
 
   const [sendText, isSaving] = useTask(async () => {
-    await submitFeedback(text);
-    setText('');
-    Keyboard.dismiss();
-    showNotice(t('feedback.thanks'));
+    try {
+      await submitFeedback(text);
+      setText('');
+      Keyboard.dismiss();
+      showNotice(t('feedback.thanks'));
+    } catch (error) {
+      textError.captureError(error);
+    }
   });
+
+  function changeText(nextText) {
+    setText(nextText);
+    textError.clearError();
+  }
 
   const form = (
     <>
@@ -36,7 +47,8 @@ export function FeedbackScreen() {
         placeholder={t('feedback.placeholder')}
         value={text}
         characterLimit={MAX_TEXT_LENGTH}
-        onChangeText={setText}
+        errorMessage={textError.message}
+        onChangeText={changeText}
       />
       {drafts.length > 0 && <Heading>{t('feedback.history')}</Heading>}
     </>

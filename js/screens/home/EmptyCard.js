@@ -3,8 +3,9 @@ import {Card} from '../../components/Card';
 import {Pictogram} from '../../components/Pictogram';
 import {Text} from '../../components/Text';
 import {useLocalization} from '../../hooks/useLocalization';
+import {SPACING} from '../../theme/tokens';
 
-export function EmptyCard() {
+export function EmptyCard({hasPeriod}) {
   const {t} = useLocalization();
   return (
     <Card>
@@ -13,7 +14,7 @@ export function EmptyCard() {
         <Pictogram productType="tampon" height={62} />
       </View>
       <Text color="mutedText" align="center" style={styles.message}>
-        {t('home.empty')}
+        {t(hasPeriod ? 'home.noAmounts' : 'home.empty')}
       </Text>
     </Card>
   );
@@ -21,5 +22,5 @@ export function EmptyCard() {
 
 const styles = StyleSheet.create({
   pictures: {flexDirection: 'row', justifyContent: 'center'},
-  message: {alignSelf: 'center', maxWidth: 250},
+  message: {paddingHorizontal: SPACING.xl},
 });

@@ -1,6 +1,6 @@
 import {Screen} from '../../components/Screen';
 import {useAppState} from '../../hooks/useApp';
-import {useIsLargeText} from '../../hooks/useFontScale';
+import {useIsLargeText} from '../../hooks/useDisplay';
 import {selectLatestPeriod} from '../../store/selectors';
 import {EmptyCard} from './EmptyCard';
 import {HomeActions} from './HomeActions';
@@ -35,7 +35,7 @@ export function HomeScreen() {
       {isBleeding && isLargeText && <QuickLog />}
       <PeriodPrompts />
       <OfferCard />
-      {period ? <PeriodChartCard period={period} /> : <EmptyCard />}
+      {period?.method ? <PeriodChartCard period={period} /> : <EmptyCard hasPeriod={period !== undefined} />}
       <HomeMenu isBleeding={isBleeding} />
     </Screen>
   );

@@ -7,7 +7,7 @@ import {getKnownDayTotal} from '../../domain/periodSummary';
 import {useDiary} from '../../hooks/useDiary';
 import {useLocalization} from '../../hooks/useLocalization';
 
-const MIN_OPEN_DAY_COUNT = 7;
+const MIN_DAY_COUNT = 7;
 
 export function PeriodChartCard({period}) {
   const localization = useLocalization();
@@ -15,8 +15,7 @@ export function PeriodChartCard({period}) {
   const {days, today} = useDiary();
   const isOpen = period.state === 'open';
   const lastDate =
-    period.endDate ??
-    findLatestDate([period.lastBleedingDate, today, addDays(period.startDate, MIN_OPEN_DAY_COUNT - 1)]);
+    period.endDate ?? findLatestDate([period.lastBleedingDate, today, addDays(period.startDate, MIN_DAY_COUNT - 1)]);
   const dates = listDates(period.startDate, lastDate);
   const dailyTotals = dates.map((date) => ({date, totalHundredths: getKnownDayTotal(getDay(days, date))}));
 
@@ -38,6 +37,7 @@ export function PeriodChartCard({period}) {
         describeItem={describeDay}
         plotHeight={68}
         minColumnWidth={36}
+        minColumnCount={MIN_DAY_COUNT}
         visibleIndex={dates.indexOf(today)}
       />
     </Card>

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {useIsLargeText} from '../../hooks/useFontScale';
+import {useIsLargeText} from '../../hooks/useDisplay';
 import {MIN_TARGET_SIZE, RADIUS, SPACING} from '../../theme/tokens';
 import {useAppTheme} from '../../theme/useAppTheme';
 

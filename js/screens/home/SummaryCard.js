@@ -7,7 +7,7 @@ import {getDay} from '../../domain/days';
 import {getPeriodDayNumber} from '../../domain/periods';
 import {getKnownDayTotal, getKnownPeriodTotal} from '../../domain/periodSummary';
 import {useDiary} from '../../hooks/useDiary';
-import {useIsLargeText} from '../../hooks/useFontScale';
+import {useIsLargeText, useIsNarrow} from '../../hooks/useDisplay';
 import {useLocalization} from '../../hooks/useLocalization';
 import {RADIUS, SPACING} from '../../theme/tokens';
 import {useAppTheme} from '../../theme/useAppTheme';
@@ -32,6 +32,7 @@ export function SummaryCard({period}) {
   const {t} = localization;
   const {colors} = useAppTheme();
   const isLargeText = useIsLargeText();
+  const idleVariant = useIsNarrow() ? 'headline' : 'hero';
   const diary = useDiary();
   const isBleeding = period?.state === 'open';
   const day = getDay(diary.days, diary.today);
@@ -40,7 +41,7 @@ export function SummaryCard({period}) {
     <View style={[styles.card, {backgroundColor: colors.summary}]}>
       <View style={styles.texts}>
         <View>
-          <Text role="heading" aria-level={2} variant={isBleeding ? 'display' : 'hero'} color="onSummary">
+          <Text role="heading" aria-level={2} variant={isBleeding ? 'display' : idleVariant} color="onSummary">
             {isBleeding
               ? t('common.dayNumber', {number: getPeriodDayNumber(period, diary.today)})
               : t('home.notBleeding')}

@@ -5,7 +5,7 @@ import {estimateEntryHundredths} from '../../domain/estimates';
 import {useActions, useAppState} from '../../hooks/useApp';
 import {useLocalization} from '../../hooks/useLocalization';
 import {useSinglePress} from '../../hooks/useSinglePress';
-import {useTask} from '../../hooks/useTask';
+import {useConcurrentTask, useTask} from '../../hooks/useTask';
 import {getEntryName, joinDetails} from '../../i18n/descriptions';
 import {getNow} from '../../store/clock';
 
@@ -31,7 +31,7 @@ export function useQuickLog() {
     showSavedNotice([...earlierChanges, ...(await updateEntry(entry, fields))], entry.date);
   });
 
-  const [saveEntry] = useTask(async (entry) => {
+  const saveEntry = useConcurrentTask(async (entry) => {
     const changes = await addEntries([entry]);
     if (changes) {
       showSavedNotice(changes, entry.date);

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {Article} from '../../components/Article';
 import {Card} from '../../components/Card';
 import {Heading} from '../../components/Heading';
@@ -6,6 +7,7 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useLocalization} from '../../hooks/useLocalization';
 import {listFaqItems} from '../../i18n/faq';
+import {SPACING} from '../../theme/tokens';
 
 export function AnswerScreen({route}) {
   const localization = useLocalization();
@@ -15,7 +17,7 @@ export function AnswerScreen({route}) {
   return (
     <Screen title={t('info.title')}>
       <Heading variant="headline">{question}</Heading>
-      <Card>
+      <Card style={styles.answer}>
         <Article text={answer} />
       </Card>
       {sources.length > 0 && (
@@ -31,3 +33,7 @@ export function AnswerScreen({route}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  answer: {marginTop: SPACING.sm},
+});

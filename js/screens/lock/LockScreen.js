@@ -4,7 +4,7 @@ import {Button} from '../../components/Button';
 import {DeleteAllDialog} from '../../components/DeleteAllDialog';
 import {Dialog} from '../../components/Dialog';
 import {Page} from '../../components/Page';
-import {useActions} from '../../hooks/useApp';
+import {useActions, useAppState} from '../../hooks/useApp';
 import {useBackButton} from '../../hooks/useBackButton';
 import {useLocalization} from '../../hooks/useLocalization';
 import {PinCheck} from './PinCheck';
@@ -12,10 +12,12 @@ import {PinCheck} from './PinCheck';
 export function LockScreen() {
   const {t} = useLocalization();
   const {unlockApp} = useActions();
+  const isNavigatorMounted = useAppState((state) => state.status !== 'starting');
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
 
-  useBackButton(BackHandler.exitApp);
+  // Enabled after the navigator has mounted, because the handler that is added last wins.
+  useBackButton(BackHandler.exitApp, isNavigatorMounted);
 
   return (
     <Page>

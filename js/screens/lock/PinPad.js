@@ -31,7 +31,7 @@ export function PinPad({title, message, errorMessage, isDisabled = false, onComp
 
   return (
     <View style={styles.pad}>
-      <Drop height={56} />
+      {!message && <Drop height={56} />}
       <Text role="heading" variant="header" align="center" style={styles.text}>
         {title}
       </Text>

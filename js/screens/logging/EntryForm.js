@@ -7,7 +7,7 @@ import {VolumeFigure} from '../../components/VolumeFigure';
 import {estimateTotalHundredths} from '../../domain/estimates';
 import {getMethodForDate} from '../../domain/methods';
 import {useActions, useAppState} from '../../hooks/useApp';
-import {useIsLargeText} from '../../hooks/useFontScale';
+import {useIsLargeText} from '../../hooks/useDisplay';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useLocalization} from '../../hooks/useLocalization';
 import {FORM_ROUTE_BY_METHOD, openHelp} from '../../navigation/destinations';

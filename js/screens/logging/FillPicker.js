@@ -4,7 +4,7 @@ import {Pictogram} from '../../components/Pictogram';
 import {Text} from '../../components/Text';
 import {Tile} from '../../components/Tile';
 import {FILL_LEVELS} from '../../domain/vocabulary';
-import {useIsLargeText} from '../../hooks/useFontScale';
+import {useIsLargeText} from '../../hooks/useDisplay';
 import {useLocalization} from '../../hooks/useLocalization';
 import {SPACING} from '../../theme/tokens';
 

@@ -7,7 +7,7 @@ import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
-import {useIsLargeText} from '../../hooks/useFontScale';
+import {useIsLargeText} from '../../hooks/useDisplay';
 import {useLocalization} from '../../hooks/useLocalization';
 import {getCoefficientContext} from '../../i18n/descriptions';
 import {getNow} from '../../store/clock';
@@ -64,7 +64,7 @@ export function WelcomeScreen({navigation}) {
 
 const styles = StyleSheet.create({
   hero: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, paddingTop: SPACING.sm},
-  heroText: {alignSelf: 'stretch'},
+  heroText: {alignSelf: 'stretch', paddingHorizontal: SPACING.lg},
   logoCircle: {width: 140, height: 140, borderRadius: 70, alignItems: 'center', justifyContent: 'center'},
   links: {alignItems: 'center', marginVertical: -SPACING.sm},
 });

@@ -24,11 +24,6 @@ export function EndPeriodDialog({period, onDismiss}) {
     }
   });
 
-  function pickDate(date) {
-    setEndDate(date);
-    setIsPicking(false);
-  }
-
   if (isPicking) {
     return (
       <DatePicker
@@ -37,7 +32,7 @@ export function EndPeriodDialog({period, onDismiss}) {
         value={endDate}
         minimumDate={period.startDate}
         maximumDate={findLatestDate([today, period.lastBleedingDate])}
-        onConfirm={pickDate}
+        onConfirm={setEndDate}
         onDismiss={() => setIsPicking(false)}
       />
     );

@@ -28,9 +28,11 @@ export function PeriodScreen({route}) {
       <Heading variant="headline">{formatDateRange(period.startDate, period.lastBleedingDate)}</Heading>
       <Paragraph>{describePeriodSummary(summary, localization)}</Paragraph>
       {period.isFlagged && <Banner message={t('report.flag')} />}
-      <Card title={t('home.dayByDay')} caption={t('common.estimatedMl')}>
-        <DailyChart dailyTotals={summary.dailyTotals} />
-      </Card>
+      {period.method && (
+        <Card title={t('home.dayByDay')} caption={t('common.estimatedMl')}>
+          <DailyChart dailyTotals={summary.dailyTotals} />
+        </Card>
+      )}
       <PeriodFigures summary={summary} />
       <PeriodActions period={period} />
     </Screen>

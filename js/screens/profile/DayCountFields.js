@@ -6,7 +6,6 @@ import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {CYCLE_LENGTH_RANGE, PERIOD_LENGTH_RANGE} from '../../domain/vocabulary';
 import {useLocalization} from '../../hooks/useLocalization';
-import {NO_VALUE} from '../../i18n/localization';
 import {useAppTheme} from '../../theme/useAppTheme';
 import {UnknownTile} from './UnknownTile';
 
@@ -37,7 +36,7 @@ function DayCountField({field, range, profile, onChange}) {
         />
         <View accessible style={styles.value}>
           <Text variant="numeral" color={isUnknown ? 'mutedText' : 'text'}>
-            {dayCount ?? NO_VALUE}
+            {dayCount ?? '?'}
           </Text>
           <Text color="mutedText">{t('common.dayUnit', {count: dayCount ?? 0})}</Text>
         </View>

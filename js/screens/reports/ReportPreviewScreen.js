@@ -6,7 +6,7 @@ import {Screen} from '../../components/Screen';
 import {useActions, useAppState} from '../../hooks/useApp';
 import {useAsyncValue} from '../../hooks/useAsyncValue';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
-import {useIsLargeText} from '../../hooks/useFontScale';
+import {useIsLargeText} from '../../hooks/useDisplay';
 import {useLocalization} from '../../hooks/useLocalization';
 import {ReportActions} from './ReportActions';
 import {ReportView} from './ReportView';

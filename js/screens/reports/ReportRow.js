@@ -6,7 +6,7 @@ import {Text} from '../../components/Text';
 import {describeTotal, TotalChip} from '../../components/TotalChip';
 import {Touchable} from '../../components/Touchable';
 import {getLocalDate} from '../../domain/dates';
-import {useIsLargeText} from '../../hooks/useFontScale';
+import {useIsLargeText} from '../../hooks/useDisplay';
 import {useLocalization} from '../../hooks/useLocalization';
 import {SPACING} from '../../theme/tokens';
 

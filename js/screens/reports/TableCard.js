@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
-import {useIsLargeText} from '../../hooks/useFontScale';
+import {useIsNarrow} from '../../hooks/useDisplay';
 import {SPACING} from '../../theme/tokens';
 
 function listLabelledValues(columns, values) {
@@ -18,9 +18,9 @@ function GridRow({cells, ...textProps}) {
   ));
 }
 
-/** A summary table. If it is wide or the text is large, each row becomes a list. */
+/** A summary table. If it is wide or the screen is narrow, each row becomes a list. */
 export function TableCard({table: {title, columns, rows, note, isWide}}) {
-  const isStacked = useIsLargeText() || isWide;
+  const isStacked = useIsNarrow() || isWide;
 
   function renderRow(row) {
     const [label, ...values] = row;
@@ -64,6 +64,6 @@ export function TableCard({table: {title, columns, rows, note, isWide}}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: SPACING.xs},
-  labelCell: {width: '30%'},
+  labelCell: {width: '27%'},
   cell: {flex: 1},
 });

@@ -17,6 +17,7 @@ export function PeriodRow({summary}) {
         aria-label={`${title}, ${subtitle}, ${describeTotal(summary, localization)}`}
         title={title}
         subtitle={subtitle}
+        isTrailingWide
         trailing={<TotalChip period={summary} />}
         onPress={() => navigation.navigate('Period', {date: summary.startDate})}
       />

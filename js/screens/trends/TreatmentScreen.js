@@ -11,6 +11,7 @@ import {TextField} from '../../components/TextField';
 import {MAX_NAME_LENGTH} from '../../domain/vocabulary';
 import {useActions, useAppState} from '../../hooks/useApp';
 import {useDayName} from '../../hooks/useDayName';
+import {useFieldError} from '../../hooks/useFieldError';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useFormValues} from '../../hooks/useFormValues';
 import {useLocalization} from '../../hooks/useLocalization';
@@ -24,9 +25,15 @@ export function TreatmentScreen({route: {params = {}}}) {
   const {values, updateValues, hasChanges} = useFormValues(
     params.treatment ?? {name: '', startDate: today, endDate: null},
   );
-  const saving = useFormSubmit(() => saveTreatment(values), t('common.saved'));
+  const nameError = useFieldError('treatment_name_missing');
+  const saving = useFormSubmit(() => saveTreatment(values).catch(nameError.captureError), t('common.saved'));
   const deletion = useFormSubmit(() => deleteTreatment(values.id), t('treatment.deleted'));
   const [isConfirming, setIsConfirming] = useState(false);
+
+  function changeName(name) {
+    updateValues({name});
+    nameError.clearError();
+  }
 
   return (
     <Screen
@@ -39,7 +46,8 @@ export function TreatmentScreen({route: {params = {}}}) {
         placeholder={t('treatment.namePlaceholder')}
         value={values.name}
         characterLimit={MAX_NAME_LENGTH}
-        onChangeText={(name) => updateValues({name})}
+        errorMessage={nameError.message}
+        onChangeText={changeName}
       />
       <ListCard>
         <PickerRow
