@@ -22,6 +22,8 @@ function buildBundle(platform, bundlePath, sourceMapPath) {
     `--sourcemap-output=${sourceMapPath}`,
     // Gradle and Xcode also give Hermes unminified input.
     '--minify=false',
+    // Metro's cache survives a change to babel.config.js.
+    '--reset-cache',
   ];
   runReactNative(['bundle', ...options], {API_URL});
 }
