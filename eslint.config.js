@@ -67,6 +67,7 @@ module.exports = [
         'error',
         {property: 'toSorted', message: NOT_IN_HERMES},
         {property: 'groupBy', message: NOT_IN_HERMES},
+        {property: 'formatToParts', message: NOT_IN_HERMES},
         ...['RelativeTimeFormat', 'ListFormat', 'Locale', 'Segmenter'].map((property) => ({
           object: 'Intl',
           property,

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {DialogHost} from './components/DialogHost';
@@ -9,6 +9,16 @@ import {LockGate} from './screens/lock/LockGate';
 import {AppErrorBoundary} from './screens/recovery/AppErrorBoundary';
 import {createAppStore} from './store/createAppStore';
 import {ThemeProvider} from './theme/ThemeProvider';
+
+// Android can remount App in a running process. A second store would overwrite the commits of the first.
+const appsByServices = new WeakMap();
+
+function getApp(services) {
+  if (!appsByServices.has(services)) {
+    appsByServices.set(services, {services, ...createAppStore(services)});
+  }
+  return appsByServices.get(services);
+}
 
 function AppContent() {
   useDeviceEvents();
@@ -25,7 +35,7 @@ function AppContent() {
 
 /** `services` holds everything that touches the device. docs/architecture.md lists them. */
 export function App({services}) {
-  const [app] = useState(() => ({services, ...createAppStore(services)}));
+  const app = getApp(services);
 
   useEffect(() => {
     app.actions.startApp();

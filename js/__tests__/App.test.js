@@ -16,6 +16,7 @@ import {
   DAY_MS,
   launchApp,
   MINUTE_MS,
+  renderApp,
   restartApp,
   suspendApp,
   TODAY,
@@ -50,6 +51,22 @@ describe('start-up', () => {
     await restartApp(services);
 
     expect(screen.getByText('Your phone is full')).toBeOnTheScreen();
+  });
+
+  it('should keep an entry that is still being written when the app is remounted', async () => {
+    const services = await launchApp({diary: {}});
+    const {writeFile} = services.files;
+    services.files.writeFile = async (...args) => {
+      await new Promise((resolve) => setTimeout(resolve, 5000));
+      return writeFile(...args);
+    };
+    await pressControls('Log change', 'Night', 'Half', 'Save');
+
+    screen.unmount();
+    await renderApp(services);
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getByLabelText('Today: 6 millilitres')).toBeOnTheScreen();
   });
 
   it('should open the diary on retry', async () => {

@@ -45,6 +45,7 @@ export function Dialog({title, message, actions = [], onDismiss, children}) {
         <View
           role="dialog"
           aria-modal
+          accessibilityViewIsModal
           aria-label={title}
           onAccessibilityEscape={onDismiss}
           style={[styles.dialog, {backgroundColor: colors.surface, borderColor: colors.border}]}

@@ -26,6 +26,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  titleRow: {flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 2},
+  titleRow: {flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2},
   title: {flexShrink: 1},
 });

@@ -1,5 +1,6 @@
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useKeyboardScroll} from '../hooks/useKeyboardScroll';
 import {RADIUS, SPACING} from '../theme/tokens';
 import {useAppTheme} from '../theme/useAppTheme';
 import {NoticeBar} from './NoticeBar';
@@ -20,6 +21,7 @@ export function Page({
 }) {
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
+  const keyboardScrollProps = useKeyboardScroll();
   const insetStyle = {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right};
   const raisedStyle = [styles.raisedFooter, {backgroundColor: colors.surface, borderColor: colors.border}];
 
@@ -34,7 +36,7 @@ export function Page({
         {isList ? (
           children
         ) : (
-          <ScrollView key={contentKey} {...SCROLL_PROPS}>
+          <ScrollView key={contentKey} {...SCROLL_PROPS} {...keyboardScrollProps}>
             {children}
           </ScrollView>
         )}

@@ -26,9 +26,9 @@ export async function finishPendingErasure(context) {
 
 function resetState({services, getState, setState}, {shouldLock}) {
   const {joinQuestion, isReminderPressPending, backgroundedAtMs, isPinSet, isLocked} = getState();
-  const lockState = shouldLock ? {} : {isPinSet, isLocked};
+  const lockState = shouldLock ? {} : {isPinSet, isLocked, backgroundedAtMs};
   joinQuestion?.resolve(null);
-  setState({...createInitialState(services.device), isReminderPressPending, backgroundedAtMs, ...lockState});
+  setState({...createInitialState(services.device), isReminderPressPending, ...lockState});
 }
 
 /**

@@ -37,9 +37,10 @@ export async function launchApp({diary, ...deviceOptions} = {}) {
   return services;
 }
 
+/** Simulates a new process. App keeps one store for each services object, so it receives a copy. */
 export async function restartApp(services) {
   screen.unmount();
-  await renderApp(services);
+  await renderApp({...services});
 }
 
 export function changeAppState(appState) {

@@ -36,6 +36,12 @@ describe('summarizePattern', () => {
     expect(summarizePattern(periods).durationDays).toEqual({min: 4, max: 4});
   });
 
+  it('should count an open period that has outlasted the closed ones in the durations', () => {
+    const {periods} = buildDiary(29, {entries: [buildPad(1), buildPad(2), buildPad(23), buildPad(26), buildPad(29)]});
+
+    expect(summarizePattern(periods).durationDays).toEqual({min: 2, max: 7, isOpenEnded: true});
+  });
+
   it('should count an open period that is flagged', () => {
     const {periods} = buildDiary(29, {entries: [buildPad(1), ...buildSoakedPads(29, 7)]});
 

@@ -3,12 +3,13 @@ import {sumValues} from '../../domain/numbers';
 import {getSpanText} from '../content/spans';
 
 // Heights at the regular font size, in lines of body text.
-const AVAILABLE_LINE_COUNT = 34;
+const AVAILABLE_LINE_COUNT = 32;
 const LINES_PER_HEADING = 2;
 const LINES_PER_TABLE_ROW = 1.6;
 const LINES_PER_CHART_ROW = 8;
 
 const CHARACTERS_PER_LINE = 110;
+const CHARACTERS_PER_DATE_CELL = 13;
 const DAYS_PER_CHART_ROW = 36;
 const TABLES_PER_ROW = 2;
 
@@ -25,7 +26,7 @@ function countTableLines({rows, note}) {
 export function needsCompactLayout({periodTable, tables, charts, sections}) {
   const chartDayCount = sumValues(charts.items.map((item) => item.dailyTotals.length));
   const lineCounts = [
-    LINES_PER_TABLE_ROW * periodTable.rows.length,
+    ...periodTable.rows.map(([dates]) => LINES_PER_TABLE_ROW + Math.floor(dates.length / CHARACTERS_PER_DATE_CELL)),
     LINES_PER_CHART_ROW * Math.ceil(chartDayCount / DAYS_PER_CHART_ROW),
     ...splitIntoChunks(tables, TABLES_PER_ROW).map((rowTables) => Math.max(...rowTables.map(countTableLines))),
     ...sections.map(countSectionLines),

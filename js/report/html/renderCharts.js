@@ -8,7 +8,7 @@ import {CHART_GAP, CONTENT_WIDTH} from './stylesheet';
 const COLUMN_WIDTH_RANGE = {min: 17, max: 28};
 const BAR_WIDTH_RATIO = 0.7;
 const PLOT_HEIGHT = 84;
-const COMPACT_PLOT_HEIGHT = 48;
+const COMPACT_PLOT_HEIGHT = 44;
 const LABEL_HEIGHT = 15;
 const CHARTS_PER_ROW = 4;
 

@@ -34,7 +34,7 @@ p, .patient { white-space: pre-wrap; overflow-wrap: anywhere; }
 table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; }
 th, td { padding: 0.38rem 0.6rem 0.38rem 0; text-align: left; }
-.compact th, .compact td { padding-block: 0.22rem; }
+.compact th, .compact td { padding-block: 0.14rem; }
 th { border-bottom: 1px solid ${text}; color: ${mutedText}; font-size: 0.86rem; font-weight: 600; vertical-align: bottom; }
 td { border-bottom: 1px solid ${border}; vertical-align: top; }
 td + td { white-space: nowrap; }
@@ -50,7 +50,7 @@ figure svg { display: block; font-size: 10.5px; text-anchor: middle; overflow: v
 .tables { margin-right: -24px; }
 .tables section { display: inline-block; width: 50%; padding-right: 24px; vertical-align: top; break-inside: avoid; }
 .tables section.wide { display: block; width: 100%; }
-.compact h2 { margin-top: 1rem; }
+.compact h2, .compact footer { margin-top: 0.9rem; }
 .compact .text { display: flex; margin-top: 0.7rem; }
 .compact .text h2 { flex: none; width: 150px; margin: 0; font-size: 1rem; }
 footer { margin-top: 1.5rem; padding-top: 0.6rem; border-top: 1px solid ${border}; font-size: 0.86rem; break-inside: avoid; break-before: avoid; }

@@ -35,6 +35,23 @@ describe('Calendar', () => {
     expect(getControl('Thursday 21 January, Expected start')).toBeOnTheScreen();
   });
 
+  it('should select the first bleeding day of another month', async () => {
+    await launchApp({diary: TWO_PERIODS});
+
+    await pressControls('Calendar', 'Previous month');
+
+    expect(getControl('Thursday 3 December, 48 millilitres, selected')).toBeOnTheScreen();
+  });
+
+  it('should jump to a picked date', async () => {
+    await launchApp({diary: TWO_PERIODS});
+    await pressControls('Calendar');
+
+    await pickValue('January 2027', '2026-11-06');
+
+    expect(getControl('Friday 6 November, 6 millilitres, selected')).toBeOnTheScreen();
+  });
+
   describe('with 6 mL today', () => {
     beforeEach(async () => {
       await launchApp({diary: OPEN_PERIOD});

@@ -11,6 +11,8 @@ import {useAppTheme} from '../../theme/useAppTheme';
 import {getMarkStyle, getOutlineStyle} from './dayMarks';
 
 const FIRST_UPPER_BAND_INDEX = 2;
+// The largest at which two digits fit a seventh of the screen.
+const MAX_CELL_TEXT_SCALE = 2;
 
 function describeCell({date, type, totalHundredths}, {isToday, isSelected}, {t, formatDate, describeVolume}) {
   const parts = [
@@ -51,6 +53,7 @@ export const DayCell = memo(function DayCellView({cell, today, isSelected, onSel
       />
       {isSelected && <View style={[StyleSheet.absoluteFill, styles.ring, {borderColor: colors.primary}]} />}
       <Text
+        maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE}
         variant="label"
         color={isFuture ? 'mutedText' : color}
         style={[styles.number, isFuture && styles.futureNumber]}
@@ -58,7 +61,7 @@ export const DayCell = memo(function DayCellView({cell, today, isSelected, onSel
         {Number(date.slice(-2))}
       </Text>
       {isMeasured ? (
-        <Text variant="microLabel" color={color} style={styles.amount}>
+        <Text maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE} variant="microLabel" color={color} style={styles.amount}>
           {isNarrow || amount.length > 2 ? amount : `${amount}\u202FmL`}
         </Text>
       ) : (

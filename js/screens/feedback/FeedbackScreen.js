@@ -10,6 +10,7 @@ import {TextField} from '../../components/TextField';
 import {MAX_TEXT_LENGTH} from '../../domain/vocabulary';
 import {useActions, useAppState} from '../../hooks/useApp';
 import {useFieldError} from '../../hooks/useFieldError';
+import {useKeyboardScroll} from '../../hooks/useKeyboardScroll';
 import {useLocalization} from '../../hooks/useLocalization';
 import {useTask} from '../../hooks/useTask';
 import {SPACING} from '../../theme/tokens';
@@ -20,6 +21,7 @@ export function FeedbackScreen() {
   const {submitFeedback, getClientInfo, showNotice} = useActions();
   const drafts = useAppState((state) => state.feedbackDrafts) ?? [];
   const [text, setText] = useState('');
+  const keyboardScrollProps = useKeyboardScroll();
   const textError = useFieldError('feedback_blank');
 
   const [sendText, isSaving] = useTask(async () => {
@@ -61,6 +63,7 @@ export function FeedbackScreen() {
     >
       <FlatList
         {...SCROLL_PROPS}
+        {...keyboardScrollProps}
         ListHeaderComponent={form}
         ListHeaderComponentStyle={styles.form}
         data={[...drafts].reverse()}

@@ -11,7 +11,13 @@ import {RADIUS, SPACING} from '../../theme/tokens';
 
 function MethodTile({title, description, isSelected, children, ...tileProps}) {
   return (
-    <Tile label={`${title}, ${description}`} isSelected={isSelected} style={styles.tile} {...tileProps}>
+    <Tile
+      label={`${title}, ${description}`}
+      isSelected={isSelected}
+      radius={RADIUS.card}
+      style={styles.tile}
+      {...tileProps}
+    >
       <View style={styles.row}>
         <Text variant="title" style={styles.title}>
           {title}
@@ -60,7 +66,7 @@ export function MethodField({profile: {productTypes, method}, onChange}) {
 
 const styles = StyleSheet.create({
   group: {gap: SPACING.md},
-  tile: {gap: SPACING.sm, padding: 20, borderRadius: RADIUS.card},
+  tile: {gap: SPACING.sm, padding: 20},
   row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
   title: {flex: 1},
   unavailable: {opacity: 0.35},

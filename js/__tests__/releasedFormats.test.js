@@ -1,0 +1,33 @@
+import {readFileSync} from 'node:fs';
+import {screen} from '@testing-library/react-native';
+import {advanceTime, pressControls, typeText} from '../../test/app/interactions';
+import {launchApp} from '../../test/app/launchApp';
+import expected from '../../test/fixtures/backup-format-1/expected.json';
+
+describe('a report saved in format 1', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await launchApp();
+    services.backupFiles.setPickedText(
+      readFileSync(require.resolve('../../test/fixtures/backup-format-1/backup.txt'), 'utf8'),
+    );
+    await pressControls('Restore a backup', 'Choose backup file');
+    await typeText('Recovery code', expected.recoveryCode);
+    await pressControls('Open backup', 'Restore');
+    await advanceTime();
+    await pressControls('Reports', '10 Dec 2026 – 9 Jan 2027');
+  });
+
+  it('should open in the preview', () => {
+    // 5 + 15 + 30 + 45 mL, a clot, a leak and a day without an amount.
+    expect(screen.getByText('≥98 mL ▲')).toBeOnTheScreen();
+  });
+
+  it('should print the stored HTML', async () => {
+    await pressControls('Open PDF');
+
+    const {html} = expected.documents.find((document) => document.name === 'report/report-1').content;
+    expect(services.pdfRenderer.renderPdf).toHaveBeenCalledWith(expect.objectContaining({html}));
+  });
+});
