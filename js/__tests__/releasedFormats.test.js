@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {screen} from '@testing-library/react-native';
-import {advanceTime, pressControls, typeText} from '../../test/app/interactions';
+import {pressControls, typeText} from '../../test/app/interactions';
 import {launchApp} from '../../test/app/launchApp';
 import expected from '../../test/fixtures/backup-format-1/expected.json';
 
@@ -15,8 +15,8 @@ describe('a report saved in format 1', () => {
     await pressControls('Restore a backup', 'Choose backup file');
     await typeText('Recovery code', expected.recoveryCode);
     await pressControls('Open backup', 'Restore');
-    await advanceTime();
-    await pressControls('Reports', '10 Dec 2026 – 9 Jan 2027');
+    // The backup's settings select German. Its report was made in English.
+    await pressControls('Berichte', '10. Dez. 2026 – 9. Jan. 2027');
   });
 
   it('should open in the preview', () => {
