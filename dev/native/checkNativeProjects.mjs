@@ -6,7 +6,7 @@ import {checkAutolinking} from './checkAutolinking.mjs';
 import {checkCodegen} from './checkCodegen.mjs';
 import {checkIdentity} from './checkIdentity.mjs';
 import {checkIosFiles} from './checkIosFiles.mjs';
-import {checkLockTimeout} from './checkLockTimeout.mjs';
+import {checkLockConstants} from './checkLockConstants.mjs';
 import {checkReleaseBundle} from './checkReleaseBundle.mjs';
 import {OUTPUT_DIRECTORY} from './projectFiles.mjs';
 import {PLATFORMS, runReactNative} from './reactNativeCli.mjs';
@@ -29,7 +29,7 @@ runCheck('Autolinking', () => checkAutolinking(linkedLibraries));
 runCheck('Android files', checkAndroidFiles);
 runCheck('Android privacy', () => checkAndroidPrivacy(linkedLibraries));
 runCheck('iOS files', checkIosFiles);
-runCheck('Lock timeout', checkLockTimeout);
+runCheck('Lock constants', checkLockConstants);
 for (const platform of PLATFORMS) {
   runCheck(`Codegen (${platform})`, () => checkCodegen(platform));
   runCheck(`Release bundle (${platform})`, () => checkReleaseBundle(platform));

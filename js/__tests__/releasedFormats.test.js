@@ -25,7 +25,7 @@ describe('a report saved in format 1', () => {
   });
 
   it('should print the stored HTML', async () => {
-    await pressControls('Open PDF');
+    await pressControls('PDF öffnen');
 
     const {html} = expected.documents.find((document) => document.name === 'report/report-1').content;
     expect(services.pdfRenderer.renderPdf).toHaveBeenCalledWith(expect.objectContaining({html}));

@@ -236,3 +236,25 @@ describe('help card', () => {
     expect(screen.getByLabelText('Today: 42 millilitres')).toBeOnTheScreen();
   });
 });
+
+describe('open bleeding between periods', () => {
+  beforeEach(async () => {
+    await launchApp({diary: {...OPEN_PERIOD, dayRecords: [{date: '2027-01-09', isIntermenstrual: true}]}});
+  });
+
+  it('should not be called a period on Home', () => {
+    expect(screen.getByLabelText('Between periods: 6 millilitres')).toBeOnTheScreen();
+  });
+
+  it('should become a period with one tap', async () => {
+    await pressControls(/Count it as my period$/);
+
+    expect(screen.getByLabelText('This period: 6 millilitres')).toBeOnTheScreen();
+  });
+
+  it('should give Trends no highest total', async () => {
+    await pressControls('Trends');
+
+    expect(screen.queryByText('Highest')).toBeNull();
+  });
+});

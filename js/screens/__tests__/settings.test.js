@@ -80,6 +80,16 @@ describe('reminders', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('should add an entry after a reminder press although an edit form is open', async () => {
+    const {notifications} = await launchApp({diary: OPEN_PERIOD});
+    await pressControls('Calendar', 'Edit');
+
+    await performAction(notifications.pressReminder);
+    await pressControls('Light', 'Save', 'Go back');
+
+    expect(getControl('Saturday 9 January, 9 millilitres')).toBeOnTheScreen();
+  });
+
   it('should link to the system settings when permission is denied', async () => {
     const {notifications} = await launchApp({diary: {}});
     notifications.setPermissionStatus('denied');

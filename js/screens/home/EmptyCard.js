@@ -5,7 +5,15 @@ import {Text} from '../../components/Text';
 import {useLocalization} from '../../hooks/useLocalization';
 import {SPACING} from '../../theme/tokens';
 
-export function EmptyCard({hasPeriod}) {
+function getMessageKey(period) {
+  if (!period) {
+    return 'home.empty';
+  }
+  return period.days.some((day) => day.record.cupFluidMl) ? 'home.onlyCupReadings' : 'home.noAmounts';
+}
+
+/** `period`, if there is one, has no entries. */
+export function EmptyCard({period}) {
   const {t} = useLocalization();
   return (
     <Card>
@@ -14,7 +22,7 @@ export function EmptyCard({hasPeriod}) {
         <Pictogram productType="tampon" height={62} />
       </View>
       <Text color="mutedText" align="center" style={styles.message}>
-        {t(hasPeriod ? 'home.noAmounts' : 'home.empty')}
+        {t(getMessageKey(period))}
       </Text>
     </Card>
   );

@@ -6,6 +6,7 @@ import {EmptyCard} from './EmptyCard';
 import {HomeActions} from './HomeActions';
 import {HomeHeader} from './HomeHeader';
 import {HomeMenu} from './HomeMenu';
+import {IntermenstrualCard} from './IntermenstrualCard';
 import {OfferCard} from './OfferCard';
 import {PeriodChartCard} from './PeriodChartCard';
 import {PeriodPrompts} from './PeriodPrompts';
@@ -32,10 +33,11 @@ export function HomeScreen() {
     <Screen isFooterRaised header={<HomeHeader />} footer={footer}>
       <SummaryCard period={period} />
       <WarningCard />
+      {isBleeding && period.isIntermenstrual && <IntermenstrualCard period={period} />}
       {isBleeding && isLargeText && <QuickLog />}
       <PeriodPrompts />
       <OfferCard />
-      {period?.method ? <PeriodChartCard period={period} /> : <EmptyCard hasPeriod={period !== undefined} />}
+      {period?.method ? <PeriodChartCard period={period} /> : <EmptyCard period={period} />}
       <HomeMenu isBleeding={isBleeding} />
     </Screen>
   );

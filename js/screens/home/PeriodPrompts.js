@@ -21,7 +21,7 @@ function AutoClosePrompt({prompt: {period, canContinue}, today, onChooseEnd, onD
   const message = t('prompts.autoCloseMessage', {date: formatDate(period.endDate, 'weekdayLong')});
   return (
     <PromptCard
-      title={t('prompts.autoCloseTitle')}
+      title={t(period.isIntermenstrual ? 'prompts.bleedingStoppedTitle' : 'prompts.autoCloseTitle')}
       message={message}
       answers={answers.filter(Boolean)}
       onDismiss={onDismiss}

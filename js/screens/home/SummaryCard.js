@@ -2,9 +2,9 @@ import {StyleSheet, View} from 'react-native';
 import {FigureRow} from '../../components/FigureRow';
 import {Text} from '../../components/Text';
 import {VolumeFigure} from '../../components/VolumeFigure';
-import {getExpectedStartDate} from '../../domain/cycles';
+import {getExpectedStartDate, isRegularPeriod} from '../../domain/cycles';
 import {getDay} from '../../domain/days';
-import {getPeriodDayNumber} from '../../domain/periods';
+import {findLatestPeriod, getPeriodDayNumber} from '../../domain/periods';
 import {getKnownDayTotal, getKnownPeriodTotal} from '../../domain/periodSummary';
 import {useDiary} from '../../hooks/useDiary';
 import {useIsLargeText, useIsNarrow} from '../../hooks/useDisplay';
@@ -23,7 +23,15 @@ function describeStatus(period, {periods, profile, today}, {t, formatDate}) {
   if (expectedDate && expectedDate >= today) {
     return t('home.nextPeriod', {date: formatDate(expectedDate, 'short')});
   }
-  return period ? t('home.lastEnded', {date: formatDate(period.endDate, 'short')}) : t('home.startAnyTime');
+  const lastPeriod = findLatestPeriod(periods.filter(isRegularPeriod), today);
+  return lastPeriod ? t('home.lastEnded', {date: formatDate(lastPeriod.endDate, 'short')}) : t('home.startAnyTime');
+}
+
+function getTotalLabelKey(period) {
+  if (period?.isIntermenstrual) {
+    return 'home.betweenPeriods';
+  }
+  return period?.state === 'closed' ? 'home.lastPeriod' : 'home.thisPeriod';
 }
 
 /** `period` is the latest one, if there is any. */
@@ -57,7 +65,7 @@ export function SummaryCard({period}) {
             {...FIGURE_COLORS}
           />
           <VolumeFigure
-            label={t(period?.state === 'closed' ? 'home.lastPeriod' : 'home.thisPeriod')}
+            label={t(getTotalLabelKey(period))}
             totalHundredths={period ? getKnownPeriodTotal(period) : 0}
             isLowerBound={period?.isLowerBound}
             {...FIGURE_COLORS}

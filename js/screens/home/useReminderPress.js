@@ -16,8 +16,7 @@ export function useReminderPress() {
       return;
     }
     setReminderPressPending(false);
-    if (navigation.getState().routes.at(-1).name !== routeName) {
-      navigation.push(routeName);
-    }
+    // A form that is already open can belong to another entry or day, so it is never reused.
+    navigation.push(routeName);
   }, [isPending, navigation, routeName, setReminderPressPending]);
 }

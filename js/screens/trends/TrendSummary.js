@@ -4,6 +4,7 @@ import {Card} from '../../components/Card';
 import {DailyChart} from '../../components/DailyChart';
 import {Figure} from '../../components/Figure';
 import {FigureRow} from '../../components/FigureRow';
+import {StateMessage} from '../../components/StateMessage';
 import {Text} from '../../components/Text';
 import {VolumeFigure} from '../../components/VolumeFigure';
 import {isRegularPeriod} from '../../domain/cycles';
@@ -39,6 +40,9 @@ export function TrendSummary({figures}) {
     t('trends.thresholdNote'),
   ];
 
+  if (highest === null) {
+    return <StateMessage icon="chart-bar" title={t('trends.emptyTitle')} message={t('trends.emptyMessage')} />;
+  }
   return (
     <>
       <Card
