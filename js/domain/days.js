@@ -58,6 +58,11 @@ export function hasMeasurement(day) {
   return day.entries.length > 0 || day.record.cupFluidMl !== undefined;
 }
 
+/** Returns `days`, oldest first. */
+export function sortDays(days) {
+  return [...days].sort((first, second) => first.dayNumber - second.dayNumber);
+}
+
 /** Builds days from stored entries and day records, both in any order. */
 export function buildDays({entries, dayRecords}) {
   const contentByDate = new Map(dayRecords.map((record) => [record.date, {entries: [], record}]));
@@ -67,8 +72,7 @@ export function buildDays({entries, dayRecords}) {
     }
     contentByDate.get(entry.date).entries.push(entry);
   }
-  const days = Array.from(contentByDate.values(), (content) => createDay(content.entries, content.record));
-  return days.sort((first, second) => first.dayNumber - second.dayNumber);
+  return sortDays(Array.from(contentByDate.values(), (content) => createDay(content.entries, content.record)));
 }
 
 /** The inverse of `buildDays`. */

@@ -14,6 +14,17 @@ i18next.init({
   interpolation: {escapeValue: false},
 });
 
+/** Returns `t(key, options)`. A key without options is cached, because a report looks it up for every entry. */
 export function getTranslator(language) {
-  return i18next.getFixedT(language);
+  const translateKey = i18next.getFixedT(language);
+  const textsByKey = new Map();
+  return (key, options) => {
+    if (options !== undefined || Array.isArray(key)) {
+      return translateKey(key, options);
+    }
+    if (!textsByKey.has(key)) {
+      textsByKey.set(key, translateKey(key));
+    }
+    return textsByKey.get(key);
+  };
 }

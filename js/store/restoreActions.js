@@ -1,6 +1,9 @@
-import {derivePeriods} from '../domain/periods';
+import {buildDays, sortDays} from '../domain/days';
+import {sumValues} from '../domain/numbers';
+import {groupPeriods} from '../domain/periods';
 import {MAX_BACKUP_BYTES, readBackup, readBackupHeader} from '../storage/backup/readBackup';
 import {parseRecoveryCode} from '../storage/backup/recoveryCode';
+import {mapInChunks} from '../storage/mapInChunks';
 import {runInBackground} from './background';
 import {getToday} from './clock';
 import {finishStartup} from './lifecycleActions';
@@ -13,13 +16,13 @@ function findContent(documents, documentName) {
   return documents.find((document) => document.name === documentName)?.content;
 }
 
-function summarizeDocuments(documents) {
+async function summarizeDocuments(documents) {
   const months = documents.filter((document) => isMonthDocument(document.name)).map((document) => document.content);
-  const entries = months.flatMap((month) => month.entries);
-  const dayRecords = months.flatMap((month) => month.dayRecords);
+  // The backup format does not define the order of the months.
+  const days = sortDays((await mapInChunks(months, buildDays)).flat());
   return {
-    periodCount: derivePeriods({entries, dayRecords}, getToday()).length,
-    entryCount: entries.length,
+    periodCount: groupPeriods(days, getToday()).length,
+    entryCount: sumValues(months.map((month) => month.entries.length)),
     reportCount: findContent(documents, 'reports')?.length ?? 0,
   };
 }
@@ -48,7 +51,7 @@ export function releaseBackupFile(context, file) {
 export async function inspectBackup({services: {backupFiles}}, {file, typedCode, onProgress}) {
   const recoveryCode = parseRecoveryCode(typedCode);
   const {createdAt, documents} = await readBackup({backupFiles, file, recoveryCode, onProgress});
-  return {createdAt, documents, recoveryCode, summary: summarizeDocuments(documents)};
+  return {createdAt, documents, recoveryCode, summary: await summarizeDocuments(documents)};
 }
 
 async function restoreSettings(context, {documents, createdAt}) {

@@ -5,7 +5,8 @@ import {emphasizeText, FLAG_SYMBOL} from './spans';
 
 const PICTOGRAM_COLUMNS = ['pbac', 'products', 'nightChanges'];
 
-function describePeriod(period, model, localization) {
+/** Returns the cells of one row, by column name. */
+export function describePeriod(period, model, localization) {
   const {t, formatVolume} = localization;
   const {products, method} = period;
   const total = formatVolume(period.totalHundredths, period.isLowerBound);
@@ -25,10 +26,9 @@ function describePeriod(period, model, localization) {
   };
 }
 
-export function describePeriodTable(model, localization) {
+/** `descriptions` has the result of `describePeriod` for each of `periods`. */
+export function describePeriodTable({periods}, localization, descriptions) {
   const {t} = localization;
-  const {periods} = model;
-  const descriptions = periods.map((period) => describePeriod(period, model, localization));
   const hasPictogram = periods.some((period) => period.products);
   const columnNames = Object.keys(descriptions[0]).filter((name) => hasPictogram || !PICTOGRAM_COLUMNS.includes(name));
   return {

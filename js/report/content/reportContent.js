@@ -1,8 +1,8 @@
 import {getScaleMaximum} from '../../domain/chartGeometry';
 import {getLocalDate} from '../../domain/dates';
 import {formatAmount, formatValueRange} from '../../i18n/localization';
-import {formatPeriodLabel, formatReportDate} from './periodLabels';
-import {describePeriodTable} from './periodTable';
+import {formatReportDate} from './periodLabels';
+import {describePeriod, describePeriodTable} from './periodTable';
 import {describeSummaryTables} from './summaryTables';
 import {describeMethod, describeTextSections} from './textSections';
 
@@ -43,21 +43,27 @@ function describeFlag(model, localization) {
   };
 }
 
-function describeCharts(model, localization) {
-  const periods = model.periods.filter((period) => period.method !== null);
+function describeCharts(model, localization, periodDescriptions) {
+  const periods = model.periods
+    .map((period, index) => ({...period, title: periodDescriptions[index].dates}))
+    .filter((period) => period.method !== null);
   return {
     title: localization.t('report.charts'),
     hint: localization.t('report.chartsHint'),
     scaleMaximum: getScaleMaximum(periods.map((period) => period.peakHundredths)),
-    items: periods.map((period) => ({
-      title: formatPeriodLabel(period, model, localization),
-      dailyTotals: period.dailyTotals,
-    })),
+    items: periods.map(({title, dailyTotals}) => ({title, dailyTotals})),
   };
 }
 
-/** Turns a report model into the text that both the PDF and the preview lay out. */
-export function describeReport(model, localization) {
+/**
+ * Turns a report model into the text that both the PDF and the preview lay out.
+ * `periodDescriptions` takes most of the time, so an asynchronous caller computes it in chunks and passes it in.
+ */
+export function describeReport(
+  model,
+  localization,
+  periodDescriptions = model.periods.map((period) => describePeriod(period, model, localization)),
+) {
   const {t, formatDate, formatDateRange} = localization;
   const {name, birthDate} = model.patient;
   return {
@@ -72,8 +78,8 @@ export function describeReport(model, localization) {
     ],
     figures: describeFigures(model, localization),
     flag: describeFlag(model, localization),
-    periodTable: describePeriodTable(model, localization),
-    charts: describeCharts(model, localization),
+    periodTable: describePeriodTable(model, localization, periodDescriptions),
+    charts: describeCharts(model, localization, periodDescriptions),
     tables: describeSummaryTables(model, localization),
     sections: describeTextSections(model, localization),
     method: describeMethod(model, localization),

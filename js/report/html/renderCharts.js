@@ -2,6 +2,7 @@ import {getBarHeight} from '../../domain/chartGeometry';
 import {splitIntoChunks} from '../../domain/collections';
 import {sumValues} from '../../domain/numbers';
 import {formatAmount} from '../../i18n/localization';
+import {mapInChunks} from '../../storage/mapInChunks';
 import {markup} from './markup';
 import {CHART_GAP, CONTENT_WIDTH} from './stylesheet';
 
@@ -49,10 +50,11 @@ function renderChart({title, dailyTotals}, layout) {
   return markup`<figure><figcaption>${title}</figcaption>${rows.map((row) => renderRow(row, layout))}</figure>`;
 }
 
-export function renderCharts({title, hint, scaleMaximum, items}, {isCompact}) {
+export async function renderCharts({title, hint, scaleMaximum, items}, {isCompact}) {
   const plotHeight = isCompact ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
   const layout = {scaleMaximum, plotHeight, columnWidth: getColumnWidth(items)};
+  const charts = await mapInChunks(items, (item) => renderChart(item, layout));
   return markup`
     <h2>${title} <span class="muted">(${hint})</span></h2>
-    <div class="charts">${items.map((item) => renderChart(item, layout))}</div>`;
+    <div class="charts">${charts}</div>`;
 }

@@ -1,3 +1,4 @@
+import {mapInChunks} from '../../storage/mapInChunks';
 import {
   DROP_HEIGHT,
   DROP_OUTLINE,
@@ -7,6 +8,7 @@ import {
   LOGO_FILL_FRACTION,
 } from '../../theme/dropShape';
 import {ARTWORK_COLORS} from '../../theme/tokens';
+import {describePeriod} from '../content/periodTable';
 import {describeReport} from '../content/reportContent';
 import {FLAG_SYMBOL} from '../content/spans';
 import {needsCompactLayout} from './density';
@@ -51,8 +53,10 @@ function renderSection({title, paragraphs}) {
 
 /** Resolves to a complete HTML document for A4 paper. It loads nothing and runs no script. */
 export async function renderReportHtml(model, localization) {
-  const content = describeReport(model, localization);
+  const periodDescriptions = await mapInChunks(model.periods, (period) => describePeriod(period, model, localization));
+  const content = describeReport(model, localization, periodDescriptions);
   const isCompact = needsCompactLayout(content);
+  const charts = await renderCharts(content.charts, {isCompact});
   const appendix = model.appendixDays.length > 0 && (await renderAppendix(model.appendixDays, localization));
   return markup`<!DOCTYPE html>
 <html lang="${localization.language}" class="${isCompact && 'compact'}">
@@ -67,7 +71,7 @@ export async function renderReportHtml(model, localization) {
   <div class="figures">${content.figures.map(renderFigure)}</div>
   ${content.flag && renderFlag(content.flag)}
   ${renderTable(content.periodTable)}
-  ${renderCharts(content.charts, {isCompact})}
+  ${charts}
   <div class="tables">${content.tables.map(renderTable)}</div>
   ${content.sections.map(renderSection)}
   <footer><b>${content.method.title}.</b> ${content.method.text}</footer>

@@ -1,3 +1,4 @@
+import {exportBackup as exportDocuments, readBackupText} from '../../../test/storage/backupHelpers';
 import {listDocumentFileNames} from '../../../test/storage/storeHelpers';
 import {buildDayRating, buildPad, buildRange, getDate} from '../../../test/store/diaries';
 import {
@@ -35,6 +36,20 @@ describe('pickBackupFile', () => {
 
     expect(message).toMatch(/This isn.t a Milli backup/);
     expect(getUserData(await restartApp(app))).toEqual(expectedData);
+  });
+});
+
+describe('inspectBackup', () => {
+  it('should count the periods whatever the order of the months in the file', async () => {
+    const app = await setUpApp(7);
+    await logEntries(app, [buildPad(-30), buildPad(5), buildPad(6)]);
+    const {code, text} = await exportBackup(app);
+    const {documents} = await readBackupText(text, {recoveryCode: code});
+    const contentByName = Object.fromEntries(documents.reverse().map(({name, content}) => [name, content]));
+    app.services.backupFiles.setPickedText((await exportDocuments(contentByName, {recoveryCode: code})).text);
+    const {summary} = await app.actions.inspectBackup({file: await app.actions.pickBackupFile(), typedCode: code});
+
+    expect(summary).toEqual({periodCount: 2, entryCount: 3, reportCount: 0});
   });
 });
 
