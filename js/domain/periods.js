@@ -1,5 +1,5 @@
 import {countDaysBetween} from './dates';
-import {buildDays} from './days';
+import {buildDays, sliceDays} from './days';
 import {HEAVY_THRESHOLD_ML, roundToMl} from './estimates';
 
 /** A period continues if its next bleeding day is at most this many days after its last one. */
@@ -126,6 +126,23 @@ export function groupPeriods(days, today) {
     latest.endDate = null;
   }
   return periods;
+}
+
+/**
+ * Equals `groupPeriods(days, today)`, but reuses the `previousPeriods` that an edit cannot have affected.
+ * No day before `firstChangedDate` may differ from those that `previousPeriods` were grouped from.
+ */
+export function regroupPeriods(previousPeriods, {days, firstChangedDate}, today) {
+  // Only earlier days decide where a period starts, so a start before every change is still a start.
+  const index = previousPeriods.findLastIndex(({startDate}) => startDate < firstChangedDate && startDate <= today);
+  const earlierPeriods = previousPeriods.slice(0, index);
+  // An earlier period is open only if today has since passed the start of a future-dated one.
+  if (index === -1 || findOpenPeriod(earlierPeriods)) {
+    return groupPeriods(days, today);
+  }
+  return earlierPeriods.concat(
+    groupPeriods(sliceDays(days, previousPeriods[index].startDate, days.at(-1).date), today),
+  );
 }
 
 /** Derives periods from stored entries and day records, both in any order. */

@@ -2,7 +2,7 @@ import {getLocalDate, getMonth} from '../domain/dates';
 import {flattenDays, sliceMonth} from '../domain/days';
 import {applyEdit} from '../domain/edits/applyEdit';
 import {ValidationError} from '../domain/errors';
-import {groupPeriods} from '../domain/periods';
+import {regroupPeriods} from '../domain/periods';
 import {getNow, getToday} from './clock';
 import {getMonthDocumentName, loadEditRange} from './loading';
 import {syncReminders} from './reminderActions';
@@ -23,10 +23,11 @@ function assertDiaryOpen({status, profile}) {
   }
 }
 
-function publishDays({setState}, days) {
+function publishDays({getState, setState}, {days, changes}) {
   // The clock is read again, because midnight can pass during a commit.
   const today = getToday();
-  setState({today, days, periods: groupPeriods(days, today)});
+  const [firstChangedDate = today] = changes.map((change) => change.date).sort();
+  setState({today, days, periods: regroupPeriods(getState().periods, {days, firstChangedDate}, today)});
 }
 
 function commitEdit(context, {dates, edit, joinAnswer}) {
@@ -38,7 +39,7 @@ function commitEdit(context, {dates, edit, joinAnswer}) {
     const result = applyEdit(context.getState(), {dates, joinAnswer, edit: (days) => edit(days, {now, today})}, today);
     if (!result.joinQuestion) {
       await context.documents.commitDocuments(buildMonthDocuments(result.days, result.changes));
-      publishDays(context, result.days);
+      publishDays(context, result);
       syncReminders(context);
     }
     return result;

@@ -8,7 +8,8 @@ import {
   getDate,
 } from '../../../test/store/diaries';
 import {createDiaryArbitrary} from '../../../test/store/diaryArbitrary';
-import {derivePeriods} from '../periods';
+import {buildDays} from '../days';
+import {derivePeriods, groupPeriods, regroupPeriods} from '../periods';
 
 describe('derivePeriods', () => {
   it('should not depend on the order of its input', () => {
@@ -52,5 +53,37 @@ describe('derivePeriods', () => {
     const entries = [...buildSoakedPads(1, 6), buildPad(1, {clots: true})];
 
     expect(derivePeriods({entries, dayRecords: []}, getDate(1))).toMatchObject([{totalMl: 79, isFlagged: false}]);
+  });
+});
+
+describe('regroupPeriods', () => {
+  it('should equal groupPeriods after any change to the later days and to today', () => {
+    const daysArbitrary = createDiaryArbitrary(1).map(buildDays);
+    const dateArbitrary = fc.integer({min: -80, max: 10}).map(getDate);
+    const editArbitrary = fc.record({
+      previousDays: daysArbitrary,
+      previousToday: dateArbitrary,
+      newDays: daysArbitrary,
+      firstChangedDate: dateArbitrary,
+      today: dateArbitrary,
+    });
+    const property = fc.property(editArbitrary, ({previousDays, previousToday, newDays, firstChangedDate, today}) => {
+      const previousPeriods = groupPeriods(previousDays, previousToday);
+      const days = [
+        ...previousDays.filter((day) => day.date < firstChangedDate),
+        ...newDays.filter((day) => day.date >= firstChangedDate),
+      ];
+
+      expect(regroupPeriods(previousPeriods, {days, firstChangedDate}, today)).toEqual(groupPeriods(days, today));
+    });
+    fc.assert(property, {numRuns: 500});
+  });
+
+  it('should reuse a period that is before the change', () => {
+    const days = buildDays({entries: [buildPad(1), buildPad(29), buildPad(30)], dayRecords: []});
+    const today = getDate(30);
+    const previousPeriods = groupPeriods(days.slice(0, -1), today);
+
+    expect(regroupPeriods(previousPeriods, {days, firstChangedDate: today}, today)[0]).toBe(previousPeriods[0]);
   });
 });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {commandSequenceArbitrary, runCommand, TODAY_NUMBER} from '../../../test/store/commands';
 import {buildPad} from '../../../test/store/diaries';
 import {logEntries, restartApp, setUpApp} from '../../../test/store/storeHarness';
+import {groupPeriods} from '../../domain/periods';
 import {summarizePeriod} from '../../domain/periodSummary';
 
 const RUN_OPTIONS = {numRuns: 30};
@@ -32,6 +33,13 @@ describe('random sequences of actions', () => {
       expect(periods.slice(1).filter((period, index) => period.startDate <= periods[index].lastBleedingDate)).toEqual(
         [],
       );
+    }));
+
+  it('should keep the periods equal to those grouped from all days', () =>
+    checkEveryStep(({app}) => {
+      const {days, periods, today} = app.getState();
+
+      expect(periods).toEqual(groupPeriods(days, today));
     }));
 
   it('should leave at most the latest period open', () =>
