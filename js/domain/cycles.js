@@ -1,4 +1,5 @@
 import {addDays, countDaysBetween, findLatestDate} from './dates';
+import {filterLostMonths} from './lostMonths';
 import {MAX_CONTINUATION_DAYS} from './periods';
 
 const MAX_CYCLE_DAYS = 90;
@@ -7,7 +8,10 @@ export function isRegularPeriod(period) {
   return !period.isIntermenstrual;
 }
 
-function classifyInterval(previous, next) {
+function classifyInterval(previous, next, lostMonths) {
+  if (filterLostMonths(lostMonths, previous.startDate, next.startDate).length > 0) {
+    return 'gap';
+  }
   if (countDaysBetween(previous.lastBleedingDate, next.startDate) <= MAX_CONTINUATION_DAYS) {
     return 'continuous';
   }
@@ -15,12 +19,12 @@ function classifyInterval(previous, next) {
 }
 
 /** Lists the start-to-start intervals of the regular periods. `type` is 'cycle', 'gap' or 'continuous'. */
-export function listIntervals(periods) {
+export function listIntervals(periods, lostMonths = []) {
   const regularPeriods = periods.filter(isRegularPeriod);
   return regularPeriods.slice(1).map((next, index) => {
     const previous = regularPeriods[index];
     return {
-      type: classifyInterval(previous, next),
+      type: classifyInterval(previous, next, lostMonths),
       fromDate: previous.startDate,
       toDate: next.startDate,
       lengthDays: countDaysBetween(previous.startDate, next.startDate),

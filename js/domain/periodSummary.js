@@ -89,6 +89,5 @@ export function summarizePeriod(period) {
     products: period.method === 'pictogram' ? summarizeProducts(entries) : null,
     ratings: period.method === 'diary' ? countRatingDays(entries) : null,
     cup: summarizeCupReadings(period.days),
-    impact: countImpactDays(period.days),
   };
 }

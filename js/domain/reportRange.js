@@ -4,17 +4,28 @@ import {ValidationError} from './errors';
 import {findOpenPeriod, getLastCoveredDate} from './periods';
 import {isCompletedPeriod} from './statistics';
 
+function findPresetStart({days, periods, today}, periodCount) {
+  const estimatedPeriods = periods.filter((period) => period.method !== null && period.startDate <= today);
+  if (periodCount === Infinity && estimatedPeriods.length > 0) {
+    return days[0].date;
+  }
+  const firstPeriod =
+    estimatedPeriods.filter(isCompletedPeriod).slice(-periodCount)[0] ?? findOpenPeriod(estimatedPeriods);
+  return firstPeriod?.startDate;
+}
+
 /**
  * Returns `{rangeStart, rangeEnd}` for the last `periodCount` completed periods and the open one, or null if they have
- * no entries. It ends with the latest record, so that spotting or a treatment since the last period is included.
+ * no entries. Infinity selects the whole diary. The range ends with the latest record up to today, so that it includes
+ * spotting or a treatment since the last period.
  */
-export function getPresetRange({days, periods, treatments}, periodCount) {
-  const firstPeriod = periods.filter(isCompletedPeriod).slice(-periodCount)[0] ?? findOpenPeriod(periods);
-  if (!firstPeriod?.method) {
+export function getPresetRange(diary, periodCount) {
+  const rangeStart = findPresetStart(diary, periodCount);
+  if (!rangeStart) {
     return null;
   }
-  const rangeEnd = findLatestDate([days.at(-1).date, ...treatments.map((treatment) => treatment.startDate)]);
-  return {rangeStart: firstPeriod.startDate, rangeEnd};
+  const lastDay = diary.days.findLast((day) => day.date <= diary.today);
+  return {rangeStart, rangeEnd: findLatestDate([lastDay.date, ...diary.treatments.map(({startDate}) => startDate)])};
 }
 
 /** Returns the periods that `range` touches, and the range widened to hold each of them whole. */

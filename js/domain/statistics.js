@@ -41,15 +41,15 @@ function getDurationRange(periods) {
   return range;
 }
 
-/** Returns how much, how long and how often for the regular periods in `periods`. */
-export function summarizePattern(periods) {
+/** Returns how much, how long and how often. Bleeding between periods counts only for the highest total. */
+export function summarizePattern(periods, lostMonths = []) {
   const regularPeriods = periods.filter(isRegularPeriod);
   const estimatedPeriods = regularPeriods.filter((period) => period.method !== null);
-  const intervals = listIntervals(periods);
+  const intervals = listIntervals(periods, lostMonths);
   const cycles = intervals.filter((interval) => interval.type === 'cycle');
   const cycleDays = getValueRange(cycles.map((cycle) => cycle.lengthDays));
   return {
-    highest: findHighestTotal(estimatedPeriods),
+    highest: findHighestTotal(periods.filter((period) => period.method !== null)),
     estimatedCount: estimatedPeriods.length,
     flaggedCount: estimatedPeriods.filter((period) => period.isFlagged).length,
     durationDays: getDurationRange(regularPeriods),

@@ -1,5 +1,6 @@
 import {addDays, getLocalDate, getLocalTime} from './dates';
 import {getDay, sliceDays} from './days';
+import {findOpenPeriod} from './periods';
 
 const FULLY_SOAKED = 5;
 const VERY_HEAVY = 4;
@@ -18,9 +19,11 @@ function countRecentSoakedChanges(days, now) {
 }
 
 /** Returns why Home points to "When to get help now": 'dizziness', 'soaking', 'very_heavy' or null. */
-export function findWarningSign(days, now) {
+export function findWarningSign({days, periods}, now) {
   const day = getDay(days, getLocalDate(now));
-  if (day.isBleeding && day.record.isDizzy) {
+  // During a period, today's entry may simply not have been made yet.
+  const isBleeding = day.isBleeding || (findOpenPeriod(periods) !== undefined && day.record.bleedingStatus !== 'none');
+  if (isBleeding && day.record.isDizzy) {
     return 'dizziness';
   }
   if (countRecentSoakedChanges(days, now) >= SOAKED_CHANGE_COUNT) {

@@ -7,6 +7,9 @@ export function useDiary() {
   return useAppState(useShallow(selectDiary));
 }
 
-export function useDiaryWithTreatments() {
-  return useAppState(useShallow((state) => ({...selectDiary(state), treatments: state.treatments})));
+/** Like `useDiary`, with the further fields that Trends and reports need. */
+export function useReportSource() {
+  return useAppState(
+    useShallow((state) => ({...selectDiary(state), treatments: state.treatments, lostMonths: state.lostMonths})),
+  );
 }

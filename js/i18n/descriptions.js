@@ -91,3 +91,8 @@ export function describeLastBackup(lastBackupAt, {t, formatDate}) {
     ? t('backup.last', {date: formatDate(getLocalDate(lastBackupAt), 'longWithYear')})
     : t('backup.never');
 }
+
+export function describeLostMonths(lostMonths, {t, formatDate, formatList}) {
+  const months = formatList(lostMonths.map((month) => formatDate(`${month}-01`, 'monthWithYear')));
+  return months && t('report.lostMonthsNote', {months});
+}

@@ -1,6 +1,8 @@
-import {getLocalDate} from '../domain/dates';
+import {addDays, getLocalDate} from '../domain/dates';
 import {sliceDays} from '../domain/days';
 import {COEFFICIENT_TABLE, estimateEntryHundredths} from '../domain/estimates';
+import {filterLostMonths, markTruncatedPeriods} from '../domain/lostMonths';
+import {getLastCoveredDate, MAX_CONTINUATION_DAYS} from '../domain/periods';
 import {countImpactDays, summarizePeriod} from '../domain/periodSummary';
 import {resolveReportRange} from '../domain/reportRange';
 import {summarizePattern} from '../domain/statistics';
@@ -17,18 +19,32 @@ function listTreatments({treatments, periods}, rangeStart, rangeEnd) {
 }
 
 /** Returns the figures of `range`. Trends, the report preview and the PDF all show these. */
-export function analyzeRange(diary, range) {
-  const {rangeStart, rangeEnd, periods} = resolveReportRange(diary, range);
-  const periodDays = new Set(periods.flatMap((period) => period.days));
-  const otherDays = sliceDays(diary.days, rangeStart, rangeEnd).filter((day) => !periodDays.has(day));
+export function analyzeRange({days, periods: storedPeriods, treatments, today, lostMonths = []}, range) {
+  const allPeriods = markTruncatedPeriods(storedPeriods, lostMonths);
+  const {rangeStart, rangeEnd, periods} = resolveReportRange({days, periods: allPeriods, today}, range);
+  const rangeDays = sliceDays(days, rangeStart, rangeEnd);
+  // Spotting and symptoms since the last entry of an open period belong to that period.
+  const coveredDays = periods.map((period) =>
+    sliceDays(rangeDays, period.startDate, getLastCoveredDate(period, today)),
+  );
+  const periodDays = new Set(coveredDays.flat());
+  const otherDays = rangeDays.filter((day) => !periodDays.has(day));
   return {
     rangeStart,
     rangeEnd,
-    periods: periods.map(summarizePeriod),
-    pattern: summarizePattern(periods),
+    lostMonths: filterLostMonths(
+      lostMonths,
+      addDays(rangeStart, -MAX_CONTINUATION_DAYS),
+      addDays(rangeEnd, MAX_CONTINUATION_DAYS),
+    ),
+    periods: periods.map((period, index) => ({
+      ...summarizePeriod(period),
+      impact: countImpactDays(coveredDays[index]),
+    })),
+    pattern: summarizePattern(periods, lostMonths),
     spottingDates: otherDays.filter((day) => day.record.bleedingStatus === 'spotting').map((day) => day.date),
     otherDaysImpact: countImpactDays(otherDays),
-    treatments: listTreatments(diary, rangeStart, rangeEnd),
+    treatments: listTreatments({treatments, periods: allPeriods}, rangeStart, rangeEnd),
   };
 }
 

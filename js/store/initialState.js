@@ -31,6 +31,7 @@ export function createInitialState(device) {
     isHistoryLoaded: false,
     historyLoadId: null,
     historyError: null,
+    lostMonths: [],
     treatments: [],
     reports: [],
     draftReport: null,

@@ -18,6 +18,13 @@ export function isMonthDocument(documentName) {
   return documentName.startsWith(MONTH_PREFIX);
 }
 
+function listMonths(documentNames) {
+  return documentNames
+    .filter(isMonthDocument)
+    .map((name) => name.slice(MONTH_PREFIX.length))
+    .sort();
+}
+
 /** Reads a document and publishes any damage that the read found. */
 export async function readDocument({documents, setState}, documentName) {
   const content = await documents.readDocument(documentName);
@@ -64,10 +71,9 @@ export function loadEditRange(context, dates) {
 
 /** Loads what Home needs: the profile, and the months back to the latest regular period. */
 export async function loadRecentData(context) {
-  const monthNames = context.documents.listDocumentNames().filter(isMonthDocument);
   context.setState({
     profile: (await readDocument(context, 'profile')) ?? null,
-    unloadedMonths: monthNames.map((name) => name.slice(MONTH_PREFIX.length)).sort(),
+    unloadedMonths: listMonths(context.documents.listDocumentNames()),
   });
   await loadMonthsUntil(context, (state) => {
     const period = state.periods.findLast(
@@ -98,7 +104,8 @@ async function readHistory(context) {
       const treatments = (await readDocument(context, 'treatments')) ?? [];
       const reports = (await readDocument(context, 'reports')) ?? [];
       addLoadedMonths(context, daysByMonth);
-      setState({treatments, reports, isHistoryLoaded: true});
+      const lostMonths = listMonths(context.documents.listLostDocumentNames());
+      setState({treatments, reports, lostMonths, isHistoryLoaded: true});
       // If the latest period was deleted meanwhile, the expected start depends on a month that has just loaded.
       syncReminders(context);
     }

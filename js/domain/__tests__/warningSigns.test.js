@@ -3,7 +3,7 @@ import {createTimestamp} from '../dates';
 import {findWarningSign} from '../warningSigns';
 
 function findSignAt(time, content) {
-  return findWarningSign(buildDiary(1, content).days, createTimestamp(getDate(1), time));
+  return findWarningSign(buildDiary(1, content), createTimestamp(getDate(1), time));
 }
 
 function buildSoakedChanges(dayNumber, times) {
@@ -39,6 +39,12 @@ describe('findWarningSign', () => {
 
   it('should find dizziness on a bleeding day', () => {
     expect(findSignAt('12:00', {entries: [buildPad(1)], dayRecords: [buildRecord(1, {isDizzy: true})]})).toBe(
+      'dizziness',
+    );
+  });
+
+  it('should find dizziness during an open period before today has an entry', () => {
+    expect(findSignAt('12:00', {entries: [buildPad(0)], dayRecords: [buildRecord(1, {isDizzy: true})]})).toBe(
       'dizziness',
     );
   });

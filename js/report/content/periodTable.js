@@ -1,4 +1,4 @@
-import {describeTotalNotes, formatPbacScore} from '../../i18n/descriptions';
+import {describeLostMonths, describeTotalNotes, formatPbacScore} from '../../i18n/descriptions';
 import {NO_VALUE} from '../../i18n/localization';
 import {formatPeriodLabel} from './periodLabels';
 import {emphasizeText, FLAG_SYMBOL} from './spans';
@@ -27,7 +27,7 @@ export function describePeriod(period, model, localization) {
 }
 
 /** `descriptions` has the result of `describePeriod` for each of `periods`. */
-export function describePeriodTable({periods}, localization, descriptions) {
+export function describePeriodTable({periods, lostMonths}, localization, descriptions) {
   const {t} = localization;
   const hasPictogram = periods.some((period) => period.products);
   const columnNames = Object.keys(descriptions[0]).filter((name) => hasPictogram || !PICTOGRAM_COLUMNS.includes(name));
@@ -35,6 +35,6 @@ export function describePeriodTable({periods}, localization, descriptions) {
     title: t('report.periods'),
     columns: columnNames.map((name) => t(`report.columns.${name}`)),
     rows: descriptions.map((description) => columnNames.map((name) => description[name])),
-    note: describeTotalNotes(periods, localization),
+    note: `${describeLostMonths(lostMonths, localization)} ${describeTotalNotes(periods, localization)}`.trim(),
   };
 }

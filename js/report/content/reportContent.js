@@ -1,4 +1,5 @@
 import {getScaleMaximum} from '../../domain/chartGeometry';
+import {isRegularPeriod} from '../../domain/cycles';
 import {getLocalDate} from '../../domain/dates';
 import {formatAmount, formatValueRange} from '../../i18n/localization';
 import {formatReportDate} from './periodLabels';
@@ -28,19 +29,24 @@ function describeFigures({pattern}, {t}) {
   ].filter(Boolean);
 }
 
+function describeStarts(stringKey, periods, model, localization) {
+  const dates = periods.map((period) => formatReportDate(period.startDate, model, localization));
+  return dates.length > 0 && localization.t(stringKey, {count: dates.length, dates: localization.formatList(dates)});
+}
+
 function describeFlag(model, localization) {
-  const {t, formatList} = localization;
-  const dates = model.periods
-    .filter((period) => period.isFlagged)
-    .map((period) => formatReportDate(period.startDate, model, localization));
-  if (dates.length === 0) {
+  const {t} = localization;
+  const flaggedPeriods = model.periods.filter((period) => period.isFlagged);
+  if (flaggedPeriods.length === 0) {
     return null;
   }
-  const periodsText = t('report.flaggedStarts', {count: dates.length, dates: formatList(dates)});
-  return {
-    title: t('report.flag'),
-    text: model.coefficients.isProvisional ? `${periodsText} ${t('report.provisionalNote')}` : periodsText,
-  };
+  const intermenstrualPeriods = flaggedPeriods.filter((period) => period.isIntermenstrual);
+  const sentences = [
+    describeStarts('report.flaggedStarts', flaggedPeriods.filter(isRegularPeriod), model, localization),
+    describeStarts('report.flaggedIntermenstrual', intermenstrualPeriods, model, localization),
+    model.coefficients.isProvisional && t('report.provisionalNote'),
+  ];
+  return {title: t('report.flag'), text: sentences.filter(Boolean).join(' ')};
 }
 
 function describeCharts(model, localization, periodDescriptions) {

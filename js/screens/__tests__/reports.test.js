@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
-import {OPEN_PERIOD, TWO_PERIODS} from '../../../test/app/diaries';
+import {buildDiary, OPEN_PERIOD, TWO_PERIODS} from '../../../test/app/diaries';
 import {openReportHtml} from '../../../test/app/flows';
 import {getControl, pressControls, typeText} from '../../../test/app/interactions';
 import {launchApp, restartApp, TODAY} from '../../../test/app/launchApp';
+import {corruptFile, listDocumentFileNames} from '../../../test/storage/storeHelpers';
 
 const REPORT_TITLE = '5 Nov – 5 Dec 2026';
 
@@ -44,6 +45,22 @@ describe('New report', () => {
     await pressControls('Last period', 'Create report');
 
     expect(screen.getByText(/^3–5 Dec 2026 · self-recorded/)).toBeOnTheScreen();
+  });
+
+  it('should include spotting before the first period with "All periods"', async () => {
+    await launchReportForm({...OPEN_PERIOD, dayRecords: [{date: '2027-01-02', bleedingStatus: 'spotting'}]});
+
+    await pressControls('All periods', 'Create report');
+
+    expect(screen.getByText('Spotting: 2 Jan')).toBeOnTheScreen();
+  });
+
+  it('should not take a period dated after today as the last period', async () => {
+    await launchReportForm(buildDiary('2026-12-10', '2027-03-01'));
+
+    await pressControls('Last period');
+
+    expect(getControl('To, 10 Dec 2026')).toBeOnTheScreen();
   });
 
   it('should print markup in the name as text', async () => {
@@ -147,5 +164,27 @@ describe('saved report', () => {
     await pressControls('Save', 'Delete', 'Delete');
 
     expect(screen.getByText('No reports yet')).toBeOnTheScreen();
+  });
+});
+
+describe('a report across a month that was lost to damage', () => {
+  beforeEach(async () => {
+    const services = await launchApp({diary: buildDiary('2026-11-30', '2026-12-01', '2026-12-20', '2027-01-08')});
+    const decemberFileName = listDocumentFileNames(services).at(-2);
+    corruptFile(services, decemberFileName);
+    await restartApp(services);
+    await pressControls('Continue', 'Reports', 'New report', 'Create report');
+  });
+
+  it('should name the month', () => {
+    expect(screen.getByText(/^The records of December 2026 were lost/)).toBeOnTheScreen();
+  });
+
+  it('should give an adjacent total as a lower bound', () => {
+    expect(screen.getByLabelText('Highest estimated loss: ≥6 mL')).toBeOnTheScreen();
+  });
+
+  it('should not count the interval across it as a cycle', () => {
+    expect(screen.queryByText('Cycle length')).toBeNull();
   });
 });

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useReducer} from 'react';
 import {Banner} from '../../components/Banner';
 import {findWarningSign} from '../../domain/warningSigns';
-import {useAppState} from '../../hooks/useApp';
+import {useDiary} from '../../hooks/useDiary';
 import {useLocalization} from '../../hooks/useLocalization';
 import {useMinuteTimer} from '../../hooks/useMinuteTimer';
 import {openHelp} from '../../navigation/destinations';
@@ -11,9 +11,9 @@ import {getNow} from '../../store/clock';
 export function WarningCard() {
   const {t} = useLocalization();
   const navigation = useNavigation();
-  const days = useAppState((state) => state.days);
+  const diary = useDiary();
   const [, forceRender] = useReducer((renderCount) => renderCount + 1, 0);
-  const warningSign = findWarningSign(days, getNow());
+  const warningSign = findWarningSign(diary, getNow());
 
   // A sign also expires as time passes.
   useMinuteTimer(forceRender);

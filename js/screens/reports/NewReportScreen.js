@@ -11,7 +11,7 @@ import {addDays} from '../../domain/dates';
 import {getPresetRange} from '../../domain/reportRange';
 import {MAX_NAME_LENGTH, MAX_TEXT_LENGTH} from '../../domain/vocabulary';
 import {useActions, useAppState} from '../../hooks/useApp';
-import {useDiaryWithTreatments} from '../../hooks/useDiary';
+import {useReportSource} from '../../hooks/useDiary';
 import {useFormValues} from '../../hooks/useFormValues';
 import {useLocalization} from '../../hooks/useLocalization';
 import {useTask} from '../../hooks/useTask';
@@ -25,7 +25,7 @@ const DEFAULT_OPTIONS = {name: '', birthDate: null, note: '', hasAppendix: false
 export function NewReportScreen({navigation}) {
   const {t} = useLocalization();
   const {createReport, discardDraftReport} = useActions();
-  const diary = useDiaryWithTreatments();
+  const diary = useReportSource();
   const isDraftSaved = useAppState(({reports, draftReport}) => reports.some(({id}) => id === draftReport?.id));
   const {values: options, updateValues} = useFormValues(DEFAULT_OPTIONS);
   const [selection, setSelection] = useState({periodCount: DEFAULT_PERIOD_COUNT});

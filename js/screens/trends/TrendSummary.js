@@ -10,7 +10,7 @@ import {VolumeFigure} from '../../components/VolumeFigure';
 import {isRegularPeriod} from '../../domain/cycles';
 import {HEAVY_THRESHOLD_ML, HUNDREDTHS_PER_ML} from '../../domain/estimates';
 import {useLocalization} from '../../hooks/useLocalization';
-import {describePeriodSummary} from '../../i18n/descriptions';
+import {describeLostMonths, describePeriodSummary} from '../../i18n/descriptions';
 import {formatAmount, formatValueRange} from '../../i18n/localization';
 
 const THRESHOLD = {value: HEAVY_THRESHOLD_ML * HUNDREDTHS_PER_ML, label: `${HEAVY_THRESHOLD_ML} mL`};
@@ -37,10 +37,11 @@ export function TrendSummary({figures}) {
   const notes = [
     isSingle && t('trends.singleNote'),
     hasBothMethods && t('trends.mixedNote'),
+    describeLostMonths(figures.lostMonths, localization),
     t('trends.thresholdNote'),
   ];
 
-  if (highest === null) {
+  if (estimatedCount === 0) {
     return <StateMessage icon="chart-bar" title={t('trends.emptyTitle')} message={t('trends.emptyMessage')} />;
   }
   return (
@@ -65,8 +66,15 @@ export function TrendSummary({figures}) {
           {notes.filter(Boolean).join(' ')}
         </Text>
       </Card>
-      {flaggedCount > 0 && (
-        <Banner title={t('trends.flaggedCount', {flaggedCount, count: estimatedCount})} message={t('report.flag')} />
+      {figures.periods.some((period) => period.isFlagged) && (
+        <Banner
+          title={
+            flaggedCount > 0
+              ? t('trends.flaggedCount', {flaggedCount, count: estimatedCount})
+              : t('report.betweenPeriods')
+          }
+          message={t('report.flag')}
+        />
       )}
       <Card>
         <FigureRow columnCount={3}>

@@ -8,7 +8,7 @@ import {SCROLL_PROPS} from '../../components/Page';
 import {Screen} from '../../components/Screen';
 import {StateMessage} from '../../components/StateMessage';
 import {getPresetRange} from '../../domain/reportRange';
-import {useDiaryWithTreatments} from '../../hooks/useDiary';
+import {useReportSource} from '../../hooks/useDiary';
 import {useLocalization} from '../../hooks/useLocalization';
 import {analyzeRange} from '../../report/reportModel';
 import {SPACING} from '../../theme/tokens';
@@ -20,7 +20,7 @@ const PERIOD_COUNTS = [3, 6, 12, Infinity];
 
 function Trends({navigation}) {
   const {t} = useLocalization();
-  const diary = useDiaryWithTreatments();
+  const diary = useReportSource();
   const [periodCount, setPeriodCount] = useState(PERIOD_COUNTS[0]);
   const figures = useMemo(() => {
     const range = getPresetRange(diary, periodCount);

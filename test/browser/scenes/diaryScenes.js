@@ -9,6 +9,11 @@ async function failSave(driver) {
   await driver.waitForText(driver.t('errors.disk_full'));
 }
 
+async function saveSoonAfterSetupStart(driver) {
+  await driver.pickValue(driver.t('common.date'), '2026-12-26');
+  await driver.pressKeys('common.save', 'common.closeMessage');
+}
+
 async function typeInvalidReading(driver) {
   await driver.pressControls(/ 2\.? Januar/);
   await driver.pressKeys('day.title');
@@ -24,6 +29,12 @@ export const DIARY_SCENES = [
   {name: 'home-warning', sampleId: 'irregular', keys: ['intensities.4']},
   {name: 'home-between-periods', sampleId: 'cup'},
   {name: 'home-auto-close', sampleId: 'treatment', setUp: ({page}) => page.clock.fastForward(5 * DAY_MS)},
+  {
+    name: 'home-intermenstrual',
+    sampleId: 'treatment',
+    keys: [...PERIOD, 'period.intermenstrual', 'common.goBack', 'common.goBack'],
+  },
+  {name: 'home-setup-start', sampleId: 'empty', keys: [LOG_CHANGE, 'fillLevels.3'], setUp: saveSoonAfterSetupStart},
   {name: 'home-crowded', sampleId: 'crowded'},
   {name: 'dialog-end-period', sampleId: 'treatment', keys: ['home.endPeriod']},
   {name: 'dialog-same-period', sampleId: 'cup', keys: ['home.startPeriod']},
