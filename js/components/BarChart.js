@@ -28,7 +28,8 @@ export function BarChart({
   const {colors} = useAppTheme();
   const fontScale = useFontScale();
   const [listWidth, setListWidth] = useState(0);
-  const maximum = scaleMaximum ?? getScaleMaximum([...items.map((item) => item.totalHundredths), threshold?.value]);
+  const highestValue = getScaleMaximum([...items.map((item) => item.totalHundredths), threshold?.value]);
+  const maximum = scaleMaximum ?? highestValue;
   const columnWidth = Math.max(
     minColumnWidth * fontScale,
     Math.floor(listWidth / Math.max(minColumnCount, items.length)),
@@ -37,7 +38,7 @@ export function BarChart({
     listWidth === 0 ? 0 : Math.max(0, visibleIndex + 1 - Math.max(1, Math.floor(listWidth / columnWidth)));
   const isScrollable = listWidth > 0 && columnWidth * items.length > listWidth;
   const labelHeight = TEXT_STYLES.microLabel.lineHeight * fontScale;
-  const plotAreaHeight = plotHeight + labelHeight;
+  const plotAreaHeight = getBarHeight(highestValue, maximum, plotHeight) + labelHeight;
   const thresholdTop = threshold ? plotAreaHeight - getBarHeight(threshold.value, maximum, plotHeight) : 0;
 
   function renderColumn({item, index}) {

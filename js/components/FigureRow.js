@@ -20,5 +20,5 @@ export function FigureRow({columnCount = 2, children}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md},
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: SPACING.md},
 });

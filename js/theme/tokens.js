@@ -71,9 +71,10 @@ export const DARK_COLORS = {
   onUpperBands: '#1A0509',
   warning: '#3A2A10',
   onWarning: '#FFD9A0',
-  inverseSurface: '#E8F2F1',
-  inverseText: '#11292B',
-  inversePrimary: '#076B6B',
+  // Not inverted, so that a save at night does not light up the screen.
+  inverseSurface: '#2C4547',
+  inverseText: '#E8F2F1',
+  inversePrimary: '#5ED4D4',
   backdrop: '#000000B3',
 };
 

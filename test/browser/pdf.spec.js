@@ -38,7 +38,7 @@ for (const language of ['en', 'de']) {
     });
   }
 
-  for (const noteLength of [0, 200, 400, 600, 1000]) {
+  for (const noteLength of [0, 200, 400, 600, 800, 1000]) {
     test(`should fit three periods and a note of ${noteLength} characters on one page in ${language}`, async () => {
       const note = LONG_NOTE.slice(0, noteLength);
 

@@ -8,8 +8,7 @@ import {CHART_GAP, CONTENT_WIDTH} from './stylesheet';
 
 const COLUMN_WIDTH_RANGE = {min: 17, max: 28};
 const BAR_WIDTH_RATIO = 0.7;
-const PLOT_HEIGHT = 84;
-const COMPACT_PLOT_HEIGHT = 44;
+const PLOT_HEIGHT_BY_DENSITY = {regular: 84, medium: 72, compact: 42};
 const LABEL_HEIGHT = 15;
 const CHARTS_PER_ROW = 4;
 
@@ -50,8 +49,8 @@ function renderChart({title, dailyTotals}, layout) {
   return markup`<figure><figcaption>${title}</figcaption>${rows.map((row) => renderRow(row, layout))}</figure>`;
 }
 
-export async function renderCharts({title, hint, scaleMaximum, items}, {isCompact}) {
-  const plotHeight = isCompact ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
+export async function renderCharts({title, hint, scaleMaximum, items}, {density}) {
+  const plotHeight = PLOT_HEIGHT_BY_DENSITY[density];
   const layout = {scaleMaximum, plotHeight, columnWidth: getColumnWidth(items)};
   const charts = await mapInChunks(items, (item) => renderChart(item, layout));
   return markup`

@@ -11,7 +11,7 @@ import {ARTWORK_COLORS} from '../../theme/tokens';
 import {describePeriod} from '../content/periodTable';
 import {describeReport} from '../content/reportContent';
 import {FLAG_SYMBOL} from '../content/spans';
-import {needsCompactLayout} from './density';
+import {selectDensity} from './density';
 import {markup} from './markup';
 import {renderAppendix} from './renderAppendix';
 import {renderCharts} from './renderCharts';
@@ -55,11 +55,11 @@ function renderSection({title, paragraphs}) {
 export async function renderReportHtml(model, localization) {
   const periodDescriptions = await mapInChunks(model.periods, (period) => describePeriod(period, model, localization));
   const content = describeReport(model, localization, periodDescriptions);
-  const isCompact = needsCompactLayout(content);
-  const charts = await renderCharts(content.charts, {isCompact});
+  const density = selectDensity(content);
+  const charts = await renderCharts(content.charts, {density});
   const appendix = model.appendixDays.length > 0 && (await renderAppendix(model.appendixDays, localization));
   return markup`<!DOCTYPE html>
-<html lang="${localization.language}" class="${isCompact && 'compact'}">
+<html lang="${localization.language}" class="${density}">
 <head>
   <meta charset="utf-8">
   <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">

@@ -12,6 +12,7 @@ export const STYLESHEET = markup`
 @page { size: A4; margin: 36pt; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { font-size: 12.5px; -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
+html.medium { font-size: 11.25px; }
 html.compact { font-size: 10.5px; }
 body { font-family: -apple-system, Roboto, Helvetica, Arial, sans-serif; line-height: 1.35; color: ${text}; background: #fff; }
 header { display: flex; align-items: center; gap: 12px; padding-bottom: 1rem; border-bottom: 2px solid ${primary}; }
@@ -42,7 +43,7 @@ th:last-child, td:last-child { padding-right: 0; }
 .note { margin-top: 0.4rem; font-size: 0.88rem; }
 .charts { margin: -0.4rem -${CHART_GAP}px 0 0; }
 figure { display: inline-block; margin: 0.6rem ${CHART_GAP}px 0 0; vertical-align: bottom; break-inside: avoid; }
-figcaption { font-weight: 600; }
+figcaption { border-bottom: 1px solid ${border}; font-weight: 600; }
 figure svg { display: block; font-size: 10.5px; text-anchor: middle; overflow: visible; }
 .bar { fill: ${bands.at(-1)}; }
 .value { fill: ${text}; font-weight: 700; }

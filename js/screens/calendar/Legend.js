@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     columnGap: 10,
     rowGap: SPACING.xs,
     marginTop: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
   },
   item: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%'},
   swatch: {width: 13, height: 13, borderRadius: 4},

@@ -7,7 +7,7 @@ import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
-import {useIsLargeText} from '../../hooks/useDisplay';
+import {useIsNarrow} from '../../hooks/useDisplay';
 import {useLocalization} from '../../hooks/useLocalization';
 import {getCoefficientContext} from '../../i18n/descriptions';
 import {getNow} from '../../store/clock';
@@ -17,9 +17,10 @@ import {useAppTheme} from '../../theme/useAppTheme';
 export function WelcomeScreen({navigation}) {
   const {t} = useLocalization();
   const {colors} = useAppTheme();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const [hasConsented, setHasConsented] = useState(false);
 
+  // On a small screen it follows the statements that it refers to, which a footer would cover.
   const consent = (
     <>
       <Checkbox label={t('welcome.consent')} isChecked={hasConsented} onChange={setHasConsented} />
@@ -32,7 +33,7 @@ export function WelcomeScreen({navigation}) {
   );
 
   return (
-    <Screen footer={!isLargeText && consent}>
+    <Screen footer={!isNarrow && consent}>
       <View style={styles.hero}>
         <View style={[styles.logoCircle, {backgroundColor: colors.selected}]}>
           <Drop height={96} />
@@ -57,7 +58,7 @@ export function WelcomeScreen({navigation}) {
         <Button variant="text" label={t('welcome.readStatement')} onPress={() => navigation.navigate('Statement')} />
         <Button variant="text" label={t('restore.title')} onPress={() => navigation.navigate('Restore')} />
       </View>
-      {isLargeText && consent}
+      {isNarrow && consent}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import {SPACING} from '../../theme/tokens';
 
 function LabelledValue({label, value}) {
   return (
-    <View accessible>
+    <View accessible style={styles.labelledValue}>
       <Text variant="caption" color="mutedText">
         {label}
       </Text>
@@ -89,5 +89,6 @@ export function AppendixDayCard({day, localization}) {
 }
 
 const styles = StyleSheet.create({
+  labelledValue: {paddingRight: SPACING.sm},
   divider: {marginVertical: SPACING.xs},
 });

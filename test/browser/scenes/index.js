@@ -14,4 +14,6 @@ export async function openScene(driver, {sampleId, keys = [], setUp}) {
   await driver.pressKeys(...keys);
   await setUp?.(driver);
   await driver.page.mouse.move(0, 0);
+  // A later change of theme must not be observed halfway through a color transition.
+  await driver.page.addStyleTag({content: '* {transition: none !important}'});
 }
