@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useIsNarrow} from '../hooks/useDisplay';
-import {SPACING} from '../theme/tokens';
+import {GRID_WIDTH_PERCENT, SPACING} from '../theme/tokens';
 import {Text} from './Text';
 import {Tile} from './Tile';
 
@@ -9,9 +9,8 @@ const MAX_NARROW_COLUMN_COUNT = 3;
 /** A radio group of text tiles. `options` are `{value, label}`. Tiles wrap when their labels do not fit in a row. */
 export function ChoiceGroup({label, options, value, onChange, columnCount = options.length}) {
   const isNarrow = useIsNarrow();
-  const fittingCount = isNarrow && columnCount > MAX_NARROW_COLUMN_COUNT ? columnCount / 2 : columnCount;
-  // Slightly under an equal share, so that pixel rounding cannot wrap the last tile.
-  const minWidth = `${99.5 / fittingCount}%`;
+  const effectiveColumnCount = isNarrow && columnCount > MAX_NARROW_COLUMN_COUNT ? columnCount / 2 : columnCount;
+  const minWidth = `${GRID_WIDTH_PERCENT / effectiveColumnCount}%`;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (

@@ -1,13 +1,13 @@
 import {Children} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useIsLargeText, useIsNarrow} from '../hooks/useDisplay';
-import {SPACING} from '../theme/tokens';
+import {GRID_WIDTH_PERCENT, SPACING} from '../theme/tokens';
 
 /** Lays figures out in `columnCount` columns: in two on a narrow screen, and in one at large text sizes. */
 export function FigureRow({columnCount = 2, children}) {
   const isLargeText = useIsLargeText();
-  const fittingCount = useIsNarrow() ? 2 : columnCount;
-  const width = isLargeText ? '100%' : `${99.5 / fittingCount}%`;
+  const effectiveColumnCount = useIsNarrow() ? 2 : columnCount;
+  const width = isLargeText ? '100%' : `${GRID_WIDTH_PERCENT / effectiveColumnCount}%`;
   return (
     <View style={styles.row}>
       {Children.toArray(children).map((figure) => (

@@ -9,7 +9,7 @@ import {findContainingPeriod} from './periods';
 export const DAYS_PER_WEEK = 7;
 
 /** The displayed mL at which each shading band starts. */
-export const BAND_START_ML = [0, 10, 25, 40];
+const BAND_START_ML = [0, 10, 25, 40];
 
 export function getBandIndex(totalHundredths) {
   return BAND_START_ML.findLastIndex((startMl) => roundToMl(totalHundredths) >= startMl);

@@ -33,6 +33,10 @@ export function findLatestDate(dates) {
   return dates.filter(Boolean).sort().at(-1) ?? null;
 }
 
+export function getYear(date) {
+  return date.slice(0, 4);
+}
+
 export function getMonth(date) {
   return date.slice(0, 7);
 }

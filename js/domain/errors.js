@@ -1,5 +1,5 @@
 /** An expected failure. Screens translate `code` through `json/strings/<language>/errors.json`. */
-export class CodedError extends Error {
+class CodedError extends Error {
   constructor(code, message, options) {
     super(message, options);
     this.code = code;

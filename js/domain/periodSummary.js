@@ -26,7 +26,7 @@ export function getKnownPeriodTotal(period) {
 }
 
 /** Lists `{date, totalHundredths}` for every day of `period`. The total of a missing day is null. */
-export function listDailyTotals(period) {
+function listDailyTotals(period) {
   const firstDayNumber = period.days[0].dayNumber;
   const daysByIndex = new Map(period.days.map((day) => [day.dayNumber - firstDayNumber, day]));
   return Array.from({length: period.lengthDays}, (_, index) => {

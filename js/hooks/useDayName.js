@@ -1,4 +1,4 @@
-import {countDaysBetween} from '../domain/dates';
+import {countDaysBetween, getYear} from '../domain/dates';
 import {useAppState} from './useApp';
 import {useLocalization} from './useLocalization';
 
@@ -14,6 +14,6 @@ export function useDayName() {
     if (countDaysBetween(date, today) === 1) {
       return t('common.yesterday');
     }
-    return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'weekdayShort' : 'shortWithYear');
+    return formatDate(date, getYear(date) === getYear(today) ? 'weekdayShort' : 'shortWithYear');
   };
 }

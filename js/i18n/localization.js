@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/de';
 import {getWeekStartByLocale} from 'weekstart';
-import {getMonth} from '../domain/dates';
+import {getMonth, getYear} from '../domain/dates';
 import {roundToMl} from '../domain/estimates';
 import {LANGUAGES} from '../domain/vocabulary';
 import {getTranslator} from './translator';
@@ -47,7 +47,7 @@ export function createLocalization(languageSetting, device) {
   }
 
   function formatDateRange(firstDate, lastDate, {hasYear = true} = {}) {
-    const isSameYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
+    const isSameYear = getYear(firstDate) === getYear(lastDate);
     const lastText = formatDate(lastDate, hasYear ? 'shortWithYear' : 'short');
     if (firstDate === lastDate) {
       return lastText;

@@ -1,5 +1,6 @@
 // Metro does not tree-shake: 'zod' and 'zod/mini' would each bundle over 850 KB of source, and 'zod/v3' has 150 KB.
 import {z} from 'zod/v3';
+import {countCharacters} from '../domain/validation';
 import {
   BLEEDING_STATUSES,
   CUP_FLUID_ML_RANGE,
@@ -33,7 +34,7 @@ function createLevelSchema(levels) {
 }
 
 function createTextSchema(maxCodePointCount) {
-  return z.string().refine((text) => Array.from(text).length <= maxCodePointCount);
+  return z.string().refine((text) => countCharacters(text) <= maxCodePointCount);
 }
 
 function hasUniqueValues(records, field) {

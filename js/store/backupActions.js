@@ -5,8 +5,6 @@ import {getNow} from './clock';
 import {readDocument} from './loading';
 import {updateSettings} from './settingsActions';
 
-const LOCAL_DOCUMENT_NAMES = ['feedback', 'recoveryCode'];
-
 /** Returns `{code, groups, isConfirmed}`: the stored recovery code, or a new one that is not stored yet. */
 export async function getRecoveryCode(context) {
   const stored = await readDocument(context, 'recoveryCode');
@@ -24,14 +22,13 @@ function selectPortableSettings({isReminderEnabled, reminderTime, isExpectedStar
 
 async function writeBackupFile(context, {path, createdAt, onProgress}) {
   const {documents, services, getState} = context;
-  const storedNames = new Set([...documents.listDocumentNames(), ...documents.listLostDocumentNames()]);
   return writeBackup({
     backupFiles: services.backupFiles,
     path,
     createdAt,
     onProgress,
     recoveryCode: (await readDocument(context, 'recoveryCode')).code,
-    documentNames: ['settings', ...storedNames].filter((name) => !LOCAL_DOCUMENT_NAMES.includes(name)),
+    documentNames: ['settings', ...documents.listDocumentNames(), ...documents.listLostDocumentNames()],
     readDocument: (name) =>
       name === 'settings' ? selectPortableSettings(getState().settings) : readDocument(context, name),
   });

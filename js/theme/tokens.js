@@ -2,6 +2,8 @@ export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 export const RADIUS = {badge: 12, tile: 16, card: 24, pill: 26};
 export const BUTTON_HEIGHT = 52;
 export const MIN_TARGET_SIZE = 48;
+/** The total width of a grid's columns. It is below 100 so that pixel rounding cannot wrap the last column. */
+export const GRID_WIDTH_PERCENT = 99.5;
 
 // Each weight is a family of its own, so that one name selects the same file on both platforms.
 export const FONTS = {regular: 'Figtree-Regular', semiBold: 'Figtree-SemiBold', bold: 'Figtree-Bold'};

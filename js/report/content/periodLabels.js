@@ -1,5 +1,7 @@
+import {getYear} from '../../domain/dates';
+
 function isMultiYear({rangeStart, rangeEnd}) {
-  return rangeStart.slice(0, 4) !== rangeEnd.slice(0, 4);
+  return getYear(rangeStart) !== getYear(rangeEnd);
 }
 
 /** Formats `date`, with its year only if the report spans several. */

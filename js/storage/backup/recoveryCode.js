@@ -2,7 +2,7 @@ import {randomBytes} from '@noble/ciphers/utils.js';
 import {ValidationError} from '../../domain/errors';
 
 /** 32 characters of 5 bits each: 160 bits. */
-export const RECOVERY_CODE_LENGTH = 32;
+const RECOVERY_CODE_LENGTH = 32;
 
 /** Crockford's Base32. Its length divides 256, so a random byte selects a character without bias. */
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
