@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {useLocalization} from '../hooks/useLocalization';
-import {describeError} from '../i18n/descriptions';
+import {describeError} from '../i18n/describeError';
 import {SPACING} from '../theme/tokens';
 import {Button} from './Button';
 import {StateMessage} from './StateMessage';

@@ -12,6 +12,7 @@ export const FILL_LEVELS = [1, 2, 3, 4, 5];
 export const INTENSITIES = [1, 2, 3, 4];
 export const BLEEDING_STATUSES = ['none', 'spotting', 'unmeasured'];
 export const PAIN_LEVELS = ['none', 'mild', 'moderate', 'severe'];
+export const SYMPTOM_FIELDS = ['isVeryTired', 'isDizzy', 'hasMissedPlans'];
 export const PROMPT_TYPES = ['auto_close', 'long_period', 'setup_start'];
 export const FEEDBACK_STATUSES = ['queued', 'sent', 'failed'];
 export const LANGUAGES = ['en', 'de'];

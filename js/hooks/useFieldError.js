@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {describeError} from '../i18n/descriptions';
+import {describeError} from '../i18n/describeError';
 import {useLocalization} from './useLocalization';
 
 /**

@@ -1,6 +1,6 @@
 import de from '../../json/faq/de.json';
 import en from '../../json/faq/en.json';
-import {getCoefficientContext} from './descriptions';
+import {getCoefficientContext} from './getCoefficientContext';
 
 export const HELP_ANSWER_ID = 'when_to_get_help';
 export const FAQ_CATEGORIES = ['menstruation', 'your_period', 'heavy_bleeding'];

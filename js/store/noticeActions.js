@@ -1,6 +1,6 @@
 // A notice is the message above a screen's bottom bar: `{message, actions: [{label, onPress}], isError}`.
 
-import {describeError} from '../i18n/descriptions';
+import {describeError} from '../i18n/describeError';
 
 /** The lock screen shows no confirmation and no action, because they could reveal or change the diary. */
 export function showNotice({getState, setState}, message, actions = []) {

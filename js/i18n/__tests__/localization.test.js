@@ -1,4 +1,4 @@
-import {describeError} from '../descriptions';
+import {describeError} from '../describeError';
 import {searchFaqItems} from '../faq';
 import {createLocalization} from '../localization';
 

@@ -1,4 +1,4 @@
-import {describeCupReadings, describeEntry, getEntryName} from '../../i18n/descriptions';
+import {describeCupReadings, describeEntry, getEntryName} from '../../i18n/diaryDescriptions';
 
 /** Returns `{title, rows}` for one of a model's `appendixDays`. A row is `[name, details, volume]`. */
 export function describeAppendixDay(day, localization) {

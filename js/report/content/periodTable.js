@@ -1,5 +1,5 @@
-import {describeLostMonths, describeTotalNotes, formatPbacScore} from '../../i18n/descriptions';
 import {NO_VALUE} from '../../i18n/localization';
+import {describeLostMonths, describeTotalNotes, formatPbacScore} from '../../i18n/periodDescriptions';
 import {formatPeriodLabel} from './periodLabels';
 import {emphasizeText, FLAG_SYMBOL} from './spans';
 

@@ -1,4 +1,5 @@
-import {describeProductTypes, getCoefficientContext} from '../../i18n/descriptions';
+import {describeProductTypes} from '../../i18n/diaryDescriptions';
+import {getCoefficientContext} from '../../i18n/getCoefficientContext';
 import {formatPeriodDates, formatReportDate} from './periodLabels';
 import {emphasizeText} from './spans';
 

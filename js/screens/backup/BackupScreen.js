@@ -4,7 +4,7 @@ import {Screen} from '../../components/Screen';
 import {StateMessage} from '../../components/StateMessage';
 import {useActions, useAppState} from '../../hooks/useApp';
 import {useLocalization} from '../../hooks/useLocalization';
-import {describeLastBackup} from '../../i18n/descriptions';
+import {describeLastBackup} from '../../i18n/storageDescriptions';
 import {ExportButton} from './ExportButton';
 
 export function BackupScreen({navigation}) {

@@ -4,7 +4,7 @@ import {Dialog} from '../../components/Dialog';
 import {useActions} from '../../hooks/useApp';
 import {useLocalization} from '../../hooks/useLocalization';
 import {useTask} from '../../hooks/useTask';
-import {describeDocument} from '../../i18n/descriptions';
+import {describeDocument} from '../../i18n/storageDescriptions';
 import {ProgressDialog} from './ProgressDialog';
 
 /** Exports a backup if `prepareExport` resolves to true, and calls `onSaved` once the user has seen the result. */

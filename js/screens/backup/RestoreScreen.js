@@ -9,7 +9,7 @@ import {TextField} from '../../components/TextField';
 import {useActions} from '../../hooks/useApp';
 import {useLocalization} from '../../hooks/useLocalization';
 import {useTask} from '../../hooks/useTask';
-import {describeError} from '../../i18n/descriptions';
+import {describeError} from '../../i18n/describeError';
 import {ProgressDialog} from './ProgressDialog';
 import {RestoreConfirmDialog} from './RestoreConfirmDialog';
 

@@ -11,7 +11,7 @@ import {useActions} from '../../hooks/useApp';
 import {useDiary} from '../../hooks/useDiary';
 import {useLocalization} from '../../hooks/useLocalization';
 import {useTask} from '../../hooks/useTask';
-import {describeCupReadings} from '../../i18n/descriptions';
+import {describeCupReadings} from '../../i18n/diaryDescriptions';
 import {DayDetailsRow} from '../day/DayDetailsRow';
 import {DayHeader} from './DayHeader';
 import {EntryRow} from './EntryRow';

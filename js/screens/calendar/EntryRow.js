@@ -9,7 +9,8 @@ import {estimateEntryHundredths} from '../../domain/estimates';
 import {useActions} from '../../hooks/useApp';
 import {useLocalization} from '../../hooks/useLocalization';
 import {useTask} from '../../hooks/useTask';
-import {describeEntry, getEntryName, joinDetails} from '../../i18n/descriptions';
+import {describeEntry, getEntryName} from '../../i18n/diaryDescriptions';
+import {joinDetails} from '../../i18n/joinDetails';
 import {FORM_ROUTE_BY_METHOD} from '../../navigation/destinations';
 import {SPACING} from '../../theme/tokens';
 

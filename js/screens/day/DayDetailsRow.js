@@ -3,7 +3,8 @@ import {ListRow} from '../../components/ListRow';
 import {getDay} from '../../domain/days';
 import {useAppState} from '../../hooks/useApp';
 import {useLocalization} from '../../hooks/useLocalization';
-import {describeSymptoms, joinDetails} from '../../i18n/descriptions';
+import {describeSymptoms} from '../../i18n/diaryDescriptions';
+import {joinDetails} from '../../i18n/joinDetails';
 
 export function DayDetailsRow({date}) {
   const localization = useLocalization();

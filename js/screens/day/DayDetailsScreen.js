@@ -9,14 +9,13 @@ import {SwitchRow} from '../../components/SwitchRow';
 import {TextField} from '../../components/TextField';
 import {getDay} from '../../domain/days';
 import {parseCupReading} from '../../domain/edits/dayEdits';
-import {MAX_TEXT_LENGTH, PAIN_LEVELS} from '../../domain/vocabulary';
+import {MAX_TEXT_LENGTH, PAIN_LEVELS, SYMPTOM_FIELDS} from '../../domain/vocabulary';
 import {useActions} from '../../hooks/useApp';
 import {useDiary} from '../../hooks/useDiary';
 import {useFieldError} from '../../hooks/useFieldError';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useFormValues} from '../../hooks/useFormValues';
 import {useLocalization} from '../../hooks/useLocalization';
-import {SYMPTOM_FIELDS} from '../../i18n/descriptions';
 import {CupReadings} from './CupReadings';
 
 const SYMPTOM_ICONS = {isVeryTired: 'sleep', isDizzy: 'weather-windy', hasMissedPlans: 'calendar-remove-outline'};

@@ -6,7 +6,8 @@ import {useActions, useAppState} from '../../hooks/useApp';
 import {useLocalization} from '../../hooks/useLocalization';
 import {useSinglePress} from '../../hooks/useSinglePress';
 import {useConcurrentTask, useTask} from '../../hooks/useTask';
-import {getEntryName, joinDetails} from '../../i18n/descriptions';
+import {getEntryName} from '../../i18n/diaryDescriptions';
+import {joinDetails} from '../../i18n/joinDetails';
 import {getNow} from '../../store/clock';
 
 /** Returns the entry that `changes` added or replaced on `date`. */

@@ -2,7 +2,7 @@ import {useEffect, useReducer, useState} from 'react';
 import {getRemainingDelayMs} from '../../domain/pinPolicy';
 import {useAppState} from '../../hooks/useApp';
 import {useLocalization} from '../../hooks/useLocalization';
-import {describeError} from '../../i18n/descriptions';
+import {describeError} from '../../i18n/describeError';
 import {PinPad} from './PinPad';
 
 const SECOND_MS = 1000;

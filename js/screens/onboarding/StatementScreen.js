@@ -2,7 +2,7 @@ import {Article} from '../../components/Article';
 import {Card} from '../../components/Card';
 import {Screen} from '../../components/Screen';
 import {useLocalization} from '../../hooks/useLocalization';
-import {getCoefficientContext} from '../../i18n/descriptions';
+import {getCoefficientContext} from '../../i18n/getCoefficientContext';
 
 export function StatementScreen() {
   const {t} = useLocalization();

@@ -9,7 +9,7 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useIsNarrow} from '../../hooks/useDisplay';
 import {useLocalization} from '../../hooks/useLocalization';
-import {getCoefficientContext} from '../../i18n/descriptions';
+import {getCoefficientContext} from '../../i18n/getCoefficientContext';
 import {getNow} from '../../store/clock';
 import {SPACING} from '../../theme/tokens';
 import {useAppTheme} from '../../theme/useAppTheme';

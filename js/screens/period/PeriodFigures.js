@@ -4,7 +4,7 @@ import {FigureRow} from '../../components/FigureRow';
 import {Text} from '../../components/Text';
 import {VolumeFigure} from '../../components/VolumeFigure';
 import {useLocalization} from '../../hooks/useLocalization';
-import {describeTotalNotes, formatPbacScore} from '../../i18n/descriptions';
+import {describeTotalNotes, formatPbacScore} from '../../i18n/periodDescriptions';
 
 /** `summary` is the result of `summarizePeriod`. */
 export function PeriodFigures({summary}) {

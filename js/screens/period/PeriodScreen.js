@@ -8,7 +8,7 @@ import {findContainingPeriod} from '../../domain/periods';
 import {summarizePeriod} from '../../domain/periodSummary';
 import {useAppState} from '../../hooks/useApp';
 import {useLocalization} from '../../hooks/useLocalization';
-import {describePeriodSummary} from '../../i18n/descriptions';
+import {describePeriodSummary} from '../../i18n/periodDescriptions';
 import {PeriodActions} from './PeriodActions';
 import {PeriodFigures} from './PeriodFigures';
 

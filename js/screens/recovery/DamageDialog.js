@@ -4,7 +4,7 @@ import {ListRow} from '../../components/ListRow';
 import {useActions, useAppState} from '../../hooks/useApp';
 import {useLocalization} from '../../hooks/useLocalization';
 import {useTask} from '../../hooks/useTask';
-import {describeDocument} from '../../i18n/descriptions';
+import {describeDocument} from '../../i18n/storageDescriptions';
 
 /** Names each document that was found damaged. The rest of the diary stays usable. */
 export function DamageDialog() {

@@ -6,8 +6,11 @@ import {Paragraph} from '../../components/Paragraph';
 import {useServices} from '../../hooks/useApp';
 import {createLocalization} from '../../i18n/localization';
 import {describeReport} from '../../report/content/reportContent';
-import {AppendixDayCard, OverviewCard, PeriodCard, TextCard} from './ReportCards';
+import {AppendixDayCard} from './AppendixDayCard';
+import {OverviewCard} from './OverviewCard';
+import {PeriodCard} from './PeriodCard';
 import {TableCard} from './TableCard';
+import {TextCard} from './TextCard';
 
 function listCards({model}, localization) {
   const content = describeReport(model, localization);

@@ -8,7 +8,7 @@ import {Text} from '../../components/Text';
 import {COEFFICIENT_TABLE} from '../../domain/estimates';
 import {useServices} from '../../hooks/useApp';
 import {useLocalization} from '../../hooks/useLocalization';
-import {getCoefficientContext} from '../../i18n/descriptions';
+import {getCoefficientContext} from '../../i18n/getCoefficientContext';
 import {SPACING} from '../../theme/tokens';
 
 export function AboutScreen({navigation}) {

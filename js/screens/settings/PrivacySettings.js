@@ -6,7 +6,7 @@ import {SwitchRow} from '../../components/SwitchRow';
 import {useActions, useAppState} from '../../hooks/useApp';
 import {useLocalization} from '../../hooks/useLocalization';
 import {useTask} from '../../hooks/useTask';
-import {describeLastBackup} from '../../i18n/descriptions';
+import {describeLastBackup} from '../../i18n/storageDescriptions';
 import {SettingsGroup} from './SettingsGroup';
 
 export function PrivacySettings() {

@@ -3,7 +3,7 @@ import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
 import {describeTotal, TotalChip} from '../../components/TotalChip';
 import {useLocalization} from '../../hooks/useLocalization';
-import {describePeriodSummary} from '../../i18n/descriptions';
+import {describePeriodSummary} from '../../i18n/periodDescriptions';
 
 export function PeriodRow({summary}) {
   const localization = useLocalization();

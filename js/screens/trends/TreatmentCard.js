@@ -7,7 +7,7 @@ import {VolumeFigure} from '../../components/VolumeFigure';
 import {compareTreatment} from '../../domain/treatments';
 import {useAppState} from '../../hooks/useApp';
 import {useLocalization} from '../../hooks/useLocalization';
-import {describeTreatmentDates} from '../../i18n/descriptions';
+import {describeTreatmentDates} from '../../i18n/diaryDescriptions';
 import {SPACING} from '../../theme/tokens';
 
 function MeanFigure({label, mean}) {

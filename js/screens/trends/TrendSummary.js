@@ -10,8 +10,8 @@ import {VolumeFigure} from '../../components/VolumeFigure';
 import {isRegularPeriod} from '../../domain/cycles';
 import {HEAVY_THRESHOLD_ML, HUNDREDTHS_PER_ML} from '../../domain/estimates';
 import {useLocalization} from '../../hooks/useLocalization';
-import {describeLostMonths, describePeriodSummary} from '../../i18n/descriptions';
 import {formatAmount, formatValueRange} from '../../i18n/localization';
+import {describeLostMonths, describePeriodSummary} from '../../i18n/periodDescriptions';
 
 const THRESHOLD = {value: HEAVY_THRESHOLD_ML * HUNDREDTHS_PER_ML, label: `${HEAVY_THRESHOLD_ML} mL`};
 

@@ -12,7 +12,7 @@ import {
   startApp,
   suspendCall,
 } from '../../../test/store/storeHarness';
-import {describeError} from '../../i18n/descriptions';
+import {describeError} from '../../i18n/describeError';
 
 function getUserData(app) {
   const {profile, days, periods, treatments, reports} = app.getState();

@@ -1,0 +1,3 @@
+export function describeError(error, {t}) {
+  return t([`errors.${error.code}`, 'errors.unexpected']);
+}
