@@ -8,14 +8,14 @@ import * as feedbackActions from './feedbackActions';
 import {createInitialState} from './initialState';
 import * as lifecycleActions from './lifecycleActions';
 import {loadHistory} from './loading';
-import * as lockActions from './lockActions';
+import {removePin, setPin, unlockApp, verifyPin} from './lockActions';
 import * as noticeActions from './noticeActions';
 import * as periodActions from './periodActions';
 import * as profileActions from './profileActions';
-import * as reminderActions from './reminderActions';
+import {setReminderPressPending, syncReminders, updateReminderSettings} from './reminderActions';
 import * as reportActions from './reportActions';
 import * as restoreActions from './restoreActions';
-import * as settingsActions from './settingsActions';
+import {updateSettings} from './settingsActions';
 import * as treatmentActions from './treatmentActions';
 
 const ACTIONS = {
@@ -24,16 +24,22 @@ const ACTIONS = {
   ...entryActions,
   ...feedbackActions,
   ...lifecycleActions,
-  ...lockActions,
   ...noticeActions,
   ...periodActions,
   ...profileActions,
-  ...reminderActions,
   ...reportActions,
   ...restoreActions,
-  ...settingsActions,
   ...treatmentActions,
+  // Listed by name, because their modules also export functions that only the store calls.
   loadHistory,
+  removePin,
+  setPin,
+  unlockApp,
+  verifyPin,
+  setReminderPressPending,
+  syncReminders,
+  updateReminderSettings,
+  updateSettings,
 };
 
 /** Returns the zustand store and the actions. Each action receives `context` as its first parameter. */

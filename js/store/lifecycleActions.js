@@ -3,25 +3,10 @@ import {isLockDue} from '../domain/pinPolicy';
 import {trackEvent} from './analyticsActions';
 import {runInBackground} from './background';
 import {getToday} from './clock';
-import {sendQueuedFeedback} from './feedbackActions';
-import {loadHistory} from './loading';
+import {finishStartup} from './finishStartup';
 import {refreshPermissionStatus, syncReminders} from './reminderActions';
 import {refreshLocalization} from './settingsActions';
 import {openDiary, requestErasure} from './startup';
-
-/** Does the start-up work that Home does not wait for. */
-export async function finishStartup(context) {
-  const tasks = [context.services.fileSharing.deleteSharedFiles()];
-  if (context.getState().status === 'ready') {
-    tasks.push(
-      loadHistory(context),
-      refreshPermissionStatus(context),
-      syncReminders(context),
-      sendQueuedFeedback(context),
-    );
-  }
-  await Promise.all(tasks.map((task) => runInBackground(context, task)));
-}
 
 /** Sets the status to 'ready' as soon as Home has its data, and resolves when the history has loaded too. */
 export async function startApp(context) {

@@ -6,7 +6,7 @@ import {parseRecoveryCode} from '../storage/backup/recoveryCode';
 import {mapInChunks} from '../storage/mapInChunks';
 import {runInBackground} from './background';
 import {getToday} from './clock';
-import {finishStartup} from './lifecycleActions';
+import {finishStartup} from './finishStartup';
 import {isMonthDocument} from './loading';
 import {showNotice} from './noticeActions';
 import {updateReminderSettings} from './reminderActions';
