@@ -48,6 +48,6 @@ const json = await format(JSON.stringify(listLicenses(), null, 2), {...(await re
 if (!options.check) {
   writeFileSync(filepath, json);
 } else if (readText(OUTPUT_PATH) !== json) {
-  console.error(`${OUTPUT_PATH} is stale. Run: node dev/licenses/generateLicenses.mjs`);
+  console.error(`${OUTPUT_PATH} is stale. Run: npm run generate:licenses`);
   process.exitCode = 1;
 }

@@ -34,8 +34,8 @@ export function BarChart({
     minColumnWidth * fontScale,
     Math.floor(listWidth / Math.max(minColumnCount, items.length)),
   );
-  const firstIndex =
-    listWidth === 0 ? 0 : Math.max(0, visibleIndex + 1 - Math.max(1, Math.floor(listWidth / columnWidth)));
+  const visibleColumnCount = Math.max(1, Math.floor(listWidth / columnWidth));
+  const firstIndex = listWidth === 0 ? 0 : Math.max(0, visibleIndex + 1 - visibleColumnCount);
   const isScrollable = listWidth > 0 && columnWidth * items.length > listWidth;
   const labelHeight = TEXT_STYLES.microLabel.lineHeight * fontScale;
   const plotAreaHeight = getBarHeight(highestValue, maximum, plotHeight) + labelHeight;

@@ -5,9 +5,8 @@ import {Text} from './Text';
 /** A large number with its label and unit. A screen reader speaks `spokenValue` if it is given. */
 export function Figure({label, value, unit, spokenValue, color = 'text', labelColor = 'mutedText'}) {
   const shownUnit = value === NO_VALUE ? null : unit;
-  const accessibleName = [label, spokenValue ?? [value, shownUnit].filter(Boolean).join(' ')]
-    .filter(Boolean)
-    .join(': ');
+  const valueWithUnit = [value, shownUnit].filter(Boolean).join(' ');
+  const accessibleName = [label, spokenValue ?? valueWithUnit].filter(Boolean).join(': ');
   return (
     <View accessible role="group" aria-label={accessibleName} style={styles.figure}>
       {label ? (

@@ -7,7 +7,7 @@ import {Button} from './Button';
 import {StateMessage} from './StateMessage';
 import {Text} from './Text';
 
-/** Stands in for content that is loading, or whose load failed with `error`. */
+/** A placeholder for content that is loading, or whose load failed with `error`. */
 export function LoadingState({error, onRetry}) {
   const localization = useLocalization();
   const {t} = localization;

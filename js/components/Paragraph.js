@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {SPACING} from '../theme/tokens';
 import {Text} from './Text';
 
-/** Explanatory text that stands on the screen's background, between cards. */
+/** Explanatory text on the screen's background, between cards. */
 export function Paragraph(props) {
   return <Text color="mutedText" style={styles.paragraph} {...props} />;
 }

@@ -4,12 +4,12 @@ import {ARTWORK_COLORS} from '../theme/tokens';
 import {useAppTheme} from '../theme/useAppTheme';
 import {ListRow} from './ListRow';
 
-const THUMB_TRAVEL = 18;
+const MAX_THUMB_OFFSET = 18;
 
 /** A row that is one switch, so that all of it can be pressed and a screen reader stops on it once. */
 export function SwitchRow({isOn, onChange, ...rowProps}) {
   const {colors} = useAppTheme();
-  const thumbOffset = useAnimatedNumber(isOn ? THUMB_TRAVEL : 0);
+  const thumbOffset = useAnimatedNumber(isOn ? MAX_THUMB_OFFSET : 0);
   const thumbColor = isOn ? colors.onPrimary : ARTWORK_COLORS.white;
 
   const track = (

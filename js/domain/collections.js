@@ -5,5 +5,6 @@ export function splitIntoChunks(items, chunkSize) {
 
 /** Adds `value` to `selection` or removes it. The result has the order of `allValues`. */
 export function toggleValue(selection, value, allValues) {
-  return allValues.filter((candidate) => selection.includes(candidate) !== (candidate === value));
+  const shouldAdd = !selection.includes(value);
+  return allValues.filter((candidate) => (candidate === value ? shouldAdd : selection.includes(candidate)));
 }

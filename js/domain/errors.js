@@ -1,4 +1,4 @@
-/** An expected failure. Screens translate `code` through `json/strings/<language>/errors.json`. */
+/** An expected failure. Screens show the string `errors.<code>`. */
 class CodedError extends Error {
   constructor(code, message, options) {
     super(message, options);

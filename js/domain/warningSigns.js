@@ -2,9 +2,9 @@ import {addDays, getLocalDate, getLocalTime} from './dates';
 import {getDay, sliceDays} from './days';
 import {findOpenPeriod} from './periods';
 
-const FULLY_SOAKED = 5;
-const VERY_HEAVY = 4;
-const SOAKED_CHANGE_COUNT = 3;
+const FULLY_SOAKED_FILL_LEVEL = 5;
+const VERY_HEAVY_INTENSITY = 4;
+const MIN_SOAKED_CHANGE_COUNT = 3;
 const SOAKED_WINDOW_MS = 3 * 60 * 60 * 1000;
 
 function countRecentSoakedChanges(days, now) {
@@ -13,7 +13,7 @@ function countRecentSoakedChanges(days, now) {
   const entries = sliceDays(days, addDays(today, -1), addDays(today, 1)).flatMap((day) => day.entries);
   const soakedEntries = entries.filter((entry) => {
     const ageMs = Date.parse(now) - Date.parse(entry.changedAt);
-    return entry.fillLevel === FULLY_SOAKED && ageMs >= 0 && ageMs <= SOAKED_WINDOW_MS;
+    return entry.fillLevel === FULLY_SOAKED_FILL_LEVEL && ageMs >= 0 && ageMs <= SOAKED_WINDOW_MS;
   });
   return new Set(soakedEntries.map((entry) => getLocalTime(entry.changedAt))).size;
 }
@@ -26,8 +26,8 @@ export function findWarningSign({days, periods}, now) {
   if (isBleeding && day.record.isDizzy) {
     return 'dizziness';
   }
-  if (countRecentSoakedChanges(days, now) >= SOAKED_CHANGE_COUNT) {
+  if (countRecentSoakedChanges(days, now) >= MIN_SOAKED_CHANGE_COUNT) {
     return 'soaking';
   }
-  return day.entries.some((entry) => entry.intensity === VERY_HEAVY) ? 'very_heavy' : null;
+  return day.entries.some((entry) => entry.intensity === VERY_HEAVY_INTENSITY) ? 'very_heavy' : null;
 }

@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {BackHandler, Platform} from 'react-native';
 import {useLatestRef} from './useLatestRef';
 
-/** Handles Android's back button while `isEnabled`. The handler that was enabled last wins. */
+/** Handles Android's back button while `isEnabled`. The handler that was enabled last takes precedence. */
 export function useBackButton(onBack, isEnabled = true) {
   const onBackRef = useLatestRef(onBack);
 

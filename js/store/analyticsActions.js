@@ -1,4 +1,4 @@
-/** Returns the only facts about the device that are ever sent. */
+/** Returns the only device information that a request contains. */
 export function getClientInfo({services: {device}}) {
   return {appVersion: device.getAppVersion(), os: device.getOsName()};
 }

@@ -1,6 +1,6 @@
 import {showError} from './noticeActions';
 
-/** Lets `promise` finish without a caller. A failure is shown to the user. */
+/** Handles a `promise` that no caller has to await. A rejection is shown to the user. */
 export function runInBackground(context, promise) {
   return promise.catch((error) => showError(context, error));
 }

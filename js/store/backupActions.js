@@ -1,5 +1,5 @@
 import {getLocalDate} from '../domain/dates';
-import {formatRecoveryCode, generateRecoveryCode} from '../storage/backup/recoveryCode';
+import {splitRecoveryCode, generateRecoveryCode} from '../storage/backup/recoveryCode';
 import {writeBackup} from '../storage/backup/writeBackup';
 import {getNow} from './clock';
 import {readDocument} from './loading';
@@ -9,7 +9,7 @@ import {updateSettings} from './settingsActions';
 export async function getRecoveryCode(context) {
   const stored = await readDocument(context, 'recoveryCode');
   const code = stored?.code ?? generateRecoveryCode();
-  return {code, groups: formatRecoveryCode(code), isConfirmed: stored !== undefined};
+  return {code, groups: splitRecoveryCode(code), isConfirmed: stored !== undefined};
 }
 
 export function confirmRecoveryCode(context, code) {

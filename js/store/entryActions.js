@@ -27,7 +27,7 @@ export function deleteEntry(context, entry) {
   });
 }
 
-/** Takes back `changes`, which are the result of one or more earlier actions. */
+/** Reverts `changes`, which are the result of one or more earlier actions. */
 export function undoChanges(context, changes) {
   return writeDiary(context, {
     dates: changes.map((change) => change.date),

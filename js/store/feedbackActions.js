@@ -40,7 +40,8 @@ function findQueuedDraft(context) {
 }
 
 async function sendDrafts(context) {
-  for (let draft = await findQueuedDraft(context); draft; draft = await findQueuedDraft(context)) {
+  let draft = await findQueuedDraft(context);
+  while (draft) {
     const status = await context.services.api.sendFeedback({text: draft.text, ...getClientInfo(context)});
     if (status === 'queued') {
       return;
@@ -49,6 +50,7 @@ async function sendDrafts(context) {
     if (status === 'sent') {
       trackEvent(context, 'feedback_sent');
     }
+    draft = await findQueuedDraft(context);
   }
 }
 

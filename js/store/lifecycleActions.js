@@ -13,7 +13,7 @@ export async function startApp(context) {
   await context.enqueueWrite(() => openDiary(context, {shouldLock: true}));
   trackEvent(context, 'app_opened');
   await finishStartup(context);
-  // Only a start deletes old files. Straight after a restore their replacements may not be on the disk yet.
+  // Only a start deletes old files. Immediately after a restore their replacements may not be on the disk yet.
   if (context.getState().isHistoryLoaded) {
     await runInBackground(context, context.documents.deleteUnreferencedFiles());
   }

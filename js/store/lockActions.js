@@ -13,7 +13,7 @@ export async function loadLock({services: {keyStore}, getState, setState}, {shou
   setState({isPinSet, isLocked, pinFailures: JSON.parse(failures) ?? NO_FAILURES});
 }
 
-/** Resolves if `pin` is right. A wrong one is counted in the key store, so that the delay survives a restart. */
+/** Resolves if `pin` matches. A failure is counted in the key store, so that the delay survives a restart. */
 export async function verifyPin({services: {keyStore}, getState, setState}, pin) {
   const storedPin = await keyStore.getItem(PIN_ITEM);
   // Nothing is awaited between reading and updating the count, so each concurrent attempt is counted.

@@ -21,7 +21,7 @@ async function replaceReminders({services: {notifications}, getState}) {
   }
 }
 
-/** Replaces all reminders with those that the current state calls for. Never rejects, so it cannot fail a save. */
+/** Replaces all reminders with those planned from the current state. Never rejects, so it cannot fail a save. */
 export function syncReminders(context) {
   return runInBackground(
     context,

@@ -33,7 +33,7 @@ export function createDriver(page, language = 'en') {
   }
 
   /** Like `pressControls`, with keys of the string table. */
-  function pressKeys(...stringKeys) {
+  function pressControlsByKey(...stringKeys) {
     return pressControls(...stringKeys.map((stringKey) => t(stringKey)));
   }
 
@@ -44,7 +44,7 @@ export function createDriver(page, language = 'en') {
   async function pickValue(label, value) {
     await pressControls(label);
     await phone.locator('input[type=date], input[type=time]').fill(value);
-    await pressKeys('common.done');
+    await pressControlsByKey('common.done');
   }
 
   /** Waits for `text` on the screen in front. Screens further back in the stack are still in the DOM. */
@@ -53,15 +53,15 @@ export function createDriver(page, language = 'en') {
   }
 
   async function chooseBackupFile(file) {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressKeys('restore.chooseFile')]);
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressControlsByKey('restore.chooseFile')]);
     await chooser.setFiles(file);
   }
 
   /** Makes the first backup from Home. Resolves to `{path, recoveryCode}`. */
   async function exportBackup() {
-    await pressKeys('settings.title', 'backup.title', 'backup.export', 'recoveryCode.confirm');
+    await pressControlsByKey('settings.title', 'backup.title', 'backup.export', 'recoveryCode.confirm');
     const recoveryCode = await phone.getByRole('group', {name: t('recoveryCode.title')}).innerText();
-    const [download] = await Promise.all([page.waitForEvent('download'), pressKeys('backup.export')]);
+    const [download] = await Promise.all([page.waitForEvent('download'), pressControlsByKey('backup.export')]);
     await waitForText(t('backup.saved'));
     return {path: await download.path(), recoveryCode};
   }
@@ -77,7 +77,7 @@ export function createDriver(page, language = 'en') {
     openApp,
     findControl,
     pressControls,
-    pressKeys,
+    pressControlsByKey,
     typeText,
     pickValue,
     waitForText,

@@ -11,7 +11,7 @@ const FLAG_TEXT = 'Above the usual threshold for heavy menstrual bleeding – di
 /** Sets up a fresh install and logs seven fully soaked night pads (12 mL each) and one clot. */
 async function log85Ml(driver) {
   await driver.openApp();
-  await driver.pressKeys(...SETUP_KEYS);
+  await driver.pressControlsByKey(...SETUP_KEYS);
   await driver.pressControls('Log change', 'Night', 'Fully soaked', 'Clot larger than a coin', 'Save');
   for (let totalMl = 25; totalMl <= 85; totalMl += 12) {
     await driver.phone.getByRole('button', {name: 'Fully soaked'}).waitFor();

@@ -50,6 +50,6 @@ export function buildLargeReport() {
   return buildSavedReport('aä€🩸'.repeat(35_000));
 }
 
-export function toDocumentList(contentByName) {
+export function buildDocumentList(contentByName) {
   return Object.entries(contentByName).map(([name, content]) => ({name, content}));
 }

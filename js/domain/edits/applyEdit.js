@@ -27,7 +27,8 @@ export function applyEdit({days, periods}, {dates, edit, joinAnswer}, today) {
     previousDay: getDay(previousDays, date),
     nextDay: getDay(nextDays, date),
   }));
-  return {days: changes.map((change) => change.nextDay).reduce(replaceDay, days), changes};
+  const editedDays = changes.reduce((currentDays, {nextDay}) => replaceDay(currentDays, nextDay), days);
+  return {days: editedDays, changes};
 }
 
 /** Undoes `changes`, last first. Throws if one of their days has been edited since. */

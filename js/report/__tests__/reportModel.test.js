@@ -14,11 +14,11 @@ function buildModel(content, options) {
 }
 
 describe('buildReportModel', () => {
-  it('should contain no day note unless they are ticked, even with the appendix', () => {
+  it('should contain no day note unless they are enabled, even with the appendix', () => {
     expect(JSON.stringify(buildModel(CONTENT, {hasAppendix: true}))).not.toContain(DAY_NOTE);
   });
 
-  it('should list the day notes if they are ticked', () => {
+  it('should list the day notes if they are enabled', () => {
     expect(buildModel(CONTENT, {hasDayNotes: true}).dayNotes).toEqual([{date: getDate(1), note: DAY_NOTE}]);
   });
 

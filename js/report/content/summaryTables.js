@@ -1,3 +1,4 @@
+import {sumValues} from '../../domain/numbers';
 import {IMPACT_TYPES} from '../../domain/periodSummary';
 import {INTENSITIES} from '../../domain/vocabulary';
 import {formatValueRange, NO_VALUE} from '../../i18n/localization';
@@ -12,9 +13,9 @@ function formatDayRange(range, t) {
 function describePatternTable(model, localization) {
   const {t} = localization;
   const {cycleDays, durationDays, cycleVariationDays, excludedIntervals} = model.pattern;
-  const intermenstrualDayCount = model.periods
-    .filter((period) => period.isIntermenstrual)
-    .reduce((count, period) => count + period.bleedingDayCount, model.spottingDates.length);
+  const intermenstrualPeriods = model.periods.filter((period) => period.isIntermenstrual);
+  const intermenstrualDayCount =
+    model.spottingDates.length + sumValues(intermenstrualPeriods.map((period) => period.bleedingDayCount));
   const recordedValues = {
     frequency: formatDayRange(cycleDays, t),
     duration: formatDayRange(durationDays, t),

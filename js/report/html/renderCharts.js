@@ -49,7 +49,7 @@ function renderChart({title, dailyTotals}, layout) {
   return markup`<figure><figcaption>${title}</figcaption>${rows.map((row) => renderRow(row, layout))}</figure>`;
 }
 
-export async function renderCharts({title, hint, scaleMaximum, items}, {density}) {
+export async function renderCharts({title, hint, scaleMaximum, items}, density) {
   const plotHeight = PLOT_HEIGHT_BY_DENSITY[density];
   const layout = {scaleMaximum, plotHeight, columnWidth: getColumnWidth(items)};
   const charts = await mapInChunks(items, (item) => renderChart(item, layout));

@@ -56,7 +56,7 @@ export async function renderReportHtml(model, localization) {
   const periodDescriptions = await mapInChunks(model.periods, (period) => describePeriod(period, model, localization));
   const content = describeReport(model, localization, periodDescriptions);
   const density = selectDensity(content);
-  const charts = await renderCharts(content.charts, {density});
+  const charts = await renderCharts(content.charts, density);
   const appendix = model.appendixDays.length > 0 && (await renderAppendix(model.appendixDays, localization));
   return markup`<!DOCTYPE html>
 <html lang="${localization.language}" class="${density}">

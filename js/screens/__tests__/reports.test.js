@@ -82,7 +82,7 @@ describe('New report', () => {
     expect(html).not.toContain('Private note');
   });
 
-  it('should print day notes when they are ticked', async () => {
+  it('should print day notes when they are enabled', async () => {
     const services = await launchReportForm(NOTED_DIARY);
 
     await pressControls('Print my day notes', 'Create report');

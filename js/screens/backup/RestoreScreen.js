@@ -39,7 +39,12 @@ export function RestoreScreen() {
     return restoreBackup(confirmedBackup, setProgress);
   });
 
-  useEffect(() => (file ? () => releaseBackupFile(file) : undefined), [file, releaseBackupFile]);
+  useEffect(() => {
+    if (!file) {
+      return undefined;
+    }
+    return () => releaseBackupFile(file);
+  }, [file, releaseBackupFile]);
 
   if (!file) {
     return (

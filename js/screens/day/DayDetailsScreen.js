@@ -63,7 +63,7 @@ export function DayDetailsScreen({route}) {
 
   const {submitForm, isSaving, isSaved} = useFormSubmit(() => {
     const cupFluidMl = addTypedReading();
-    return cupFluidMl && setDayDetails(date, {...details, cupFluidMl});
+    return cupFluidMl === null ? null : setDayDetails(date, {...details, cupFluidMl});
   }, t('common.saved'));
 
   return (

@@ -16,7 +16,7 @@ export function LockScreen() {
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
 
-  // Enabled after the navigator has mounted, because the handler that is added last wins.
+  // Enabled after the navigator has mounted, because the handler that is added last takes precedence.
   useBackButton(BackHandler.exitApp, isNavigatorMounted);
 
   return (

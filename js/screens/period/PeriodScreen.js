@@ -18,7 +18,7 @@ export function PeriodScreen({route}) {
   const {t, formatDateRange} = localization;
   const period = useAppState((state) => findContainingPeriod(state.periods, route.params.date));
 
-  // The period is gone while the screen closes after its deletion.
+  // `period` is undefined while the screen closes after a deletion.
   if (!period) {
     return <Screen title={t('period.title')} />;
   }

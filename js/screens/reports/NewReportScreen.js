@@ -37,6 +37,7 @@ export function NewReportScreen({navigation}) {
     navigation.navigate('ReportPreview', {reportId: report.id});
   });
 
+  // The returned function discards the draft on unmount.
   useEffect(() => discardDraftReport, [discardDraftReport]);
 
   return (

@@ -25,7 +25,7 @@ export function ReportPreviewScreen({navigation, route}) {
   const deletion = useFormSubmit(() => deleteReport(reportId), t('preview.deleted'));
   const [isConfirming, setIsConfirming] = useState(false);
 
-  // Until the report is saved, Back returns to its form. Afterwards the form has served its purpose.
+  // Until the report is saved, Back returns to its form. Saving removes the form from the stack.
   useEffect(() => {
     const state = navigation.getState();
     const routes = state.routes.filter(({name}) => name !== 'NewReport');

@@ -3,7 +3,7 @@ import {
   buildMonth,
   buildSavedReport,
   PROFILE,
-  toDocumentList,
+  buildDocumentList,
   TREATMENTS,
 } from '../../../test/storage/documents';
 import {
@@ -152,7 +152,7 @@ describe('replaceDocuments', () => {
   it('should delete every document except keptNames', async () => {
     const {device, store} = await createStoreWithCommits([{treatments: TREATMENTS, feedback: []}]);
 
-    await store.replaceDocuments(toDocumentList({profile: PROFILE}), {keptNames: ['feedback']});
+    await store.replaceDocuments(buildDocumentList({profile: PROFILE}), {keptNames: ['feedback']});
 
     expect(await readAfterRestart(device)).toEqual({profile: PROFILE, feedback: []});
   });
@@ -161,14 +161,14 @@ describe('replaceDocuments', () => {
     const {store} = await createStoreWithCommits([]);
     const onProgress = jest.fn();
 
-    await store.replaceDocuments(toDocumentList({profile: PROFILE, treatments: []}), {onProgress});
+    await store.replaceDocuments(buildDocumentList({profile: PROFILE, treatments: []}), {onProgress});
 
     expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
   });
 
   it('should leave no fallback to the replaced diary', async () => {
     const {device, store} = await createStoreWithCommits([{treatments: TREATMENTS}]);
-    await store.replaceDocuments(toDocumentList({treatments: []}));
+    await store.replaceDocuments(buildDocumentList({treatments: []}));
 
     corruptFile(device, listDocumentFileNames(device)[1]);
 
@@ -180,7 +180,7 @@ describe('replaceDocuments', () => {
     corruptFile(device, fileNames[0]);
     await store.readDocument('treatments');
 
-    await store.replaceDocuments(toDocumentList({profile: PROFILE}));
+    await store.replaceDocuments(buildDocumentList({profile: PROFILE}));
 
     expect([store.listDamage(), store.listLostDocumentNames()]).toEqual([[], []]);
   });

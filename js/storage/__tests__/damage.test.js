@@ -1,4 +1,4 @@
-import {buildMonth, PROFILE, toDocumentList, TREATMENTS} from '../../../test/storage/documents';
+import {buildMonth, PROFILE, buildDocumentList, TREATMENTS} from '../../../test/storage/documents';
 import {
   corruptFile,
   corruptManifests,
@@ -146,7 +146,7 @@ describe('rebuildManifest', () => {
 
   it('should not mix a restored diary with the replaced one', async () => {
     const {device, store} = await createStoreWithCommits([{treatments: TREATMENTS, [NAME]: FIRST}]);
-    await store.replaceDocuments(toDocumentList({[NAME]: SECOND}));
+    await store.replaceDocuments(buildDocumentList({[NAME]: SECOND}));
     corruptManifests(device);
 
     expect(await readAfterRestart(device)).toEqual({[NAME]: SECOND});

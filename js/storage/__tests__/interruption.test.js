@@ -1,4 +1,4 @@
-import {buildMonth, PROFILE, toDocumentList, TREATMENTS} from '../../../test/storage/documents';
+import {buildMonth, PROFILE, buildDocumentList, TREATMENTS} from '../../../test/storage/documents';
 import {
   createDevice,
   createStoreWithCommits,
@@ -34,7 +34,7 @@ async function interruptAtEveryOperation(runChange, {platform, isPartialWrite}) 
 
 describe.each([
   ['commitDocuments', (store) => store.commitDocuments({...NEW_DIARY, 'month/2026-12': null})],
-  ['replaceDocuments', (store) => store.replaceDocuments(toDocumentList(NEW_DIARY))],
+  ['replaceDocuments', (store) => store.replaceDocuments(buildDocumentList(NEW_DIARY))],
 ])('%s', (_, runChange) => {
   describe.each(FILE_BEHAVIORS)('interrupted on $platform (partial write: $isPartialWrite)', (behavior) => {
     let runs;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {exportBackup, readBackupText} from '../../../test/storage/backupHelpers';
-import {buildMonth, CREATED_AT, PROFILE, SETTINGS, toDocumentList} from '../../../test/storage/documents';
+import {buildMonth, CREATED_AT, PROFILE, SETTINGS, buildDocumentList} from '../../../test/storage/documents';
 import {applyMutation, mutationArbitrary} from '../../../test/storage/mutations';
 import {createStoreWithCommits, openStore, readAllDocuments} from '../../../test/storage/storeHelpers';
 
@@ -49,7 +49,7 @@ describe('readBackup', () => {
       'backup_newer_format',
       'backup_truncated',
       'backup_altered',
-      {createdAt: CREATED_AT, documents: toDocumentList(contentByName)},
+      {createdAt: CREATED_AT, documents: buildDocumentList(contentByName)},
     ];
 
     const property = fc.asyncProperty(mutationArbitrary, async (mutation) => {

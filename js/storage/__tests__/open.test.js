@@ -53,9 +53,9 @@ describe('open', () => {
     expect(device.files.getReadCount()).toBe(2);
   });
 
-  it.each(FAILURES)('should reject with %s and change nothing if %s', async (code, _, causeFailure) => {
+  it.each(FAILURES)('should reject with %s and change nothing if %s', async (code, _, injectFault) => {
     const {device} = await createStoreWithCommits([{profile: PROFILE}]);
-    causeFailure(device);
+    injectFault(device);
     const expectedState = [new Map(device.files.contents), new Map(device.keyStore.items)];
 
     await expect(openStore(device)).rejects.toMatchObject({code});
@@ -88,9 +88,9 @@ describe('open', () => {
   it.each([
     ['a repair', (device) => corruptFile(device, 'manifest-a')],
     ['a rebuild', corruptManifests],
-  ])('should open a diary that needs %s on a full disk', async (_, corrupt) => {
+  ])('should open a diary that needs %s on a full disk', async (_, injectFault) => {
     const {device} = await createStoreWithCommits([{profile: PROFILE}], 'android');
-    corrupt(device);
+    injectFault(device);
     device.files.setDiskFull(true);
 
     expect(await readAfterRestart(device)).toEqual({profile: PROFILE});

@@ -16,7 +16,7 @@ export function generateRecoveryCode() {
 }
 
 /** Returns `code` as groups of four characters. */
-export function formatRecoveryCode(code) {
+export function splitRecoveryCode(code) {
   return code.match(GROUP_PATTERN);
 }
 

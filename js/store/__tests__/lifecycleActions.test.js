@@ -13,7 +13,7 @@ import {
   waitForState,
 } from '../../../test/store/storeHarness';
 
-async function setUpUsedApp() {
+async function setUpPopulatedApp() {
   const app = await setUpApp(1);
   app.services.server.setReachable(false);
   await logEntries(app, [buildPad(1)]);
@@ -65,14 +65,14 @@ describe('refreshToday', () => {
 
 describe('deleteAllData', () => {
   it('should remove everything', async () => {
-    const app = await setUpUsedApp();
+    const app = await setUpPopulatedApp();
     await app.actions.deleteAllData();
 
     expectErased(app);
   });
 
   it('should replace the key', async () => {
-    const app = await setUpUsedApp();
+    const app = await setUpPopulatedApp();
     const previousKey = app.services.keyStore.items.get('dataKey');
     await app.actions.deleteAllData();
 
@@ -92,7 +92,7 @@ describe('deleteAllData', () => {
   ])(
     'should finish at the next start after termination in %s.%s, call %i',
     async (serviceName, methodName, callIndex) => {
-      const app = await setUpUsedApp();
+      const app = await setUpPopulatedApp();
       const {called} = suspendCall(app.services[serviceName], methodName, callIndex);
       app.actions.deleteAllData();
       await called;
@@ -102,7 +102,7 @@ describe('deleteAllData', () => {
   );
 
   it('should report a failure instead of showing Welcome', async () => {
-    const app = await setUpUsedApp();
+    const app = await setUpPopulatedApp();
     app.services.files.interruptAfter(0);
     await app.actions.deleteAllData();
 

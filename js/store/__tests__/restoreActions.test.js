@@ -95,7 +95,7 @@ describe('restoreBackup', () => {
     expect(getUserData(await restartApp(app))).toEqual(getUserData(sourceApp));
   });
 
-  it('should plan the reminders afresh', async () => {
+  it('should replace the scheduled reminders', async () => {
     const app = await setUpApp(7, {lastPeriodStart: getDate(1)});
     await app.actions.updateReminderSettings({isExpectedStartReminderEnabled: true});
     await restoreBackup(app, backup);

@@ -5,20 +5,20 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function failSave(driver) {
   await driver.setPreviewState({isDiskFull: true});
-  await driver.pressKeys('common.save');
+  await driver.pressControlsByKey('common.save');
   await driver.waitForText(driver.t('errors.disk_full'));
 }
 
 async function saveSoonAfterSetupStart(driver) {
   await driver.pickValue(driver.t('common.date'), '2026-12-26');
-  await driver.pressKeys('common.save', 'common.closeMessage');
+  await driver.pressControlsByKey('common.save', 'common.closeMessage');
 }
 
 async function typeInvalidReading(driver) {
   await driver.pressControls(/ 2\.? Januar/);
-  await driver.pressKeys('day.title');
+  await driver.pressControlsByKey('day.title');
   await driver.typeText(driver.t('day.cupField'), '250');
-  await driver.pressKeys('day.addReading');
+  await driver.pressControlsByKey('day.addReading');
 }
 
 export const DIARY_SCENES = [

@@ -31,7 +31,7 @@ function createStartupScene(name, code) {
 function createHistoryScene(name, code) {
   async function setUp(driver) {
     await restartWithFailingReads(driver, {readCount: STARTUP_READ_COUNT, code});
-    await driver.pressKeys('calendar.title');
+    await driver.pressControlsByKey('calendar.title');
   }
   return {name, setUp};
 }
@@ -57,7 +57,7 @@ async function crashAboutScreen(driver) {
   await driver.page.evaluate(() => {
     window.previewServices.device.getAppVersion = undefined;
   });
-  await driver.pressKeys('settings.title', 'about.title');
+  await driver.pressControlsByKey('settings.title', 'about.title');
 }
 
 export const FAILURE_SCENES = [

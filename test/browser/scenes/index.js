@@ -11,7 +11,7 @@ export const SCENES = [...ONBOARDING_SCENES, ...DIARY_SCENES, ...REPORT_SCENES, 
 
 export async function openScene(driver, {sampleId, keys = [], setUp}) {
   await driver.openApp(sampleId);
-  await driver.pressKeys(...keys);
+  await driver.pressControlsByKey(...keys);
   await setUp?.(driver);
   await driver.page.mouse.move(0, 0);
   // A later change of theme must not be observed halfway through a color transition.

@@ -6,14 +6,14 @@ const BACKUP = [SETTINGS, 'backup.title'];
 
 async function denyPermission(driver) {
   await driver.setPreviewState({isNotificationPermissionGranted: false});
-  await driver.pressKeys('settings.dailyReminder');
+  await driver.pressControlsByKey('settings.dailyReminder');
 }
 
-async function sendFeedbackWithEachStatus({page, t, typeText, pressKeys, waitForText}) {
+async function sendFeedbackWithEachStatus({page, t, typeText, pressControlsByKey, waitForText}) {
   for (const [draftStatus, status] of Object.entries({sent: 204, failed: 400, queued: 503})) {
     await page.route('**/api/feedback', (route) => route.fulfill({status}));
     await typeText(t('feedback.field'), 'Quick log is a great help at night.');
-    await pressKeys('feedback.send', 'common.closeMessage');
+    await pressControlsByKey('feedback.send', 'common.closeMessage');
     await waitForText(t(`feedback.statuses.${draftStatus}`));
   }
 }
@@ -32,15 +32,15 @@ async function enterWrongPins(driver) {
 
 async function openForgotPin(driver) {
   await lockApp(driver);
-  await driver.pressKeys('lock.forgot');
+  await driver.pressControlsByKey('lock.forgot');
 }
 
 async function openOwnBackup(driver, typedCode) {
   const {path, recoveryCode} = await driver.exportBackup();
-  await driver.pressKeys('common.closeMessage', 'restore.title');
+  await driver.pressControlsByKey('common.closeMessage', 'restore.title');
   await driver.chooseBackupFile(path);
   await driver.typeText(driver.t('recoveryCode.title'), typedCode ?? recoveryCode);
-  await driver.pressKeys('restore.open');
+  await driver.pressControlsByKey('restore.open');
   await driver.waitForText(driver.t(typedCode ? 'errors.backup_wrong_code' : 'restore.confirmTitle'));
 }
 
@@ -49,7 +49,7 @@ async function stallExport(driver) {
     let appendCount = 0;
     window.previewServices.backupFiles.appendText = () => (++appendCount < 6 ? undefined : new Promise(() => {}));
   });
-  await driver.pressKeys('backup.export', 'recoveryCode.confirm', 'backup.export');
+  await driver.pressControlsByKey('backup.export', 'recoveryCode.confirm', 'backup.export');
 }
 
 export const SETTINGS_SCENES = [

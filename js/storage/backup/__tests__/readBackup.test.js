@@ -7,7 +7,7 @@ import {
   PROFILE,
   RECOVERY_CODE,
   SETTINGS,
-  toDocumentList,
+  buildDocumentList,
 } from '../../../../test/storage/documents';
 import {encryptSegment, MAX_SEGMENT_TEXT_LENGTH} from '../../segments';
 import {deriveBackupKey, formatHeader, generateBackupId} from '../backupFormat';
@@ -15,7 +15,7 @@ import {MAX_BACKUP_BYTES, readBackupHeader} from '../readBackup';
 import {generateRecoveryCode} from '../recoveryCode';
 
 const DIARY = {profile: PROFILE, settings: SETTINGS, 'month/2027-01': buildMonth('2027-01')};
-const DOCUMENTS = toDocumentList(DIARY);
+const DOCUMENTS = buildDocumentList(DIARY);
 
 /** Builds a backup that authenticates, without the validation of writeBackup. */
 function buildUnvalidatedBackup(documents) {
@@ -95,7 +95,7 @@ describe('readBackup', () => {
     const diary = {'report/1': report, ...DIARY};
     const backup = await exportBackup(diary);
 
-    expect((await readBackupText(backup.text)).documents).toEqual(toDocumentList(diary));
+    expect((await readBackupText(backup.text)).documents).toEqual(buildDocumentList(diary));
   });
 
   it('should reject a wrong recovery code', async () => {
@@ -138,11 +138,11 @@ describe('readBackup', () => {
   });
 
   it.each([
-    ['no profile', toDocumentList({settings: SETTINGS})],
-    ['no settings', toDocumentList({profile: PROFILE})],
+    ['no profile', buildDocumentList({settings: SETTINGS})],
+    ['no settings', buildDocumentList({profile: PROFILE})],
     ['a duplicate document', [...DOCUMENTS, DOCUMENTS[2]]],
-    ['an entry outside its month', toDocumentList({...DIARY, 'month/2026-12': buildMonth('2027-01')})],
-    ['feedback drafts', toDocumentList({...DIARY, feedback: []})],
+    ['an entry outside its month', buildDocumentList({...DIARY, 'month/2026-12': buildMonth('2027-01')})],
+    ['feedback drafts', buildDocumentList({...DIARY, feedback: []})],
     ['a null document', [...DOCUMENTS, null]],
   ])('should reject an authentic file with %s', async (_, documents) => {
     await expect(readBackupText(buildUnvalidatedBackup(documents))).rejects.toMatchObject({code: 'backup_altered'});

@@ -1,4 +1,4 @@
-import {formatRecoveryCode, generateRecoveryCode, parseRecoveryCode} from '../recoveryCode';
+import {splitRecoveryCode, generateRecoveryCode, parseRecoveryCode} from '../recoveryCode';
 
 const CODE = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
@@ -12,9 +12,9 @@ describe('generateRecoveryCode', () => {
   });
 });
 
-describe('formatRecoveryCode', () => {
+describe('splitRecoveryCode', () => {
   it('should return groups of four characters', () => {
-    expect(formatRecoveryCode(CODE)).toEqual(['0123', '4567', '89AB', 'CDEF', 'GHJK', 'MNPQ', 'RSTV', 'WXYZ']);
+    expect(splitRecoveryCode(CODE)).toEqual(['0123', '4567', '89AB', 'CDEF', 'GHJK', 'MNPQ', 'RSTV', 'WXYZ']);
   });
 });
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {exportBackup, readBackupText} from '../../../../test/storage/backupHelpers';
 import {diaryArbitrary} from '../../../../test/storage/diaryArbitrary';
-import {buildMonth, PROFILE, RECOVERY_CODE, SETTINGS, toDocumentList} from '../../../../test/storage/documents';
+import {buildMonth, PROFILE, RECOVERY_CODE, SETTINGS, buildDocumentList} from '../../../../test/storage/documents';
 import {createStoreWithCommits, readAfterRestart} from '../../../../test/storage/storeHelpers';
 
 const REQUIRED_DOCUMENTS = {profile: PROFILE, settings: SETTINGS};
@@ -35,7 +35,7 @@ describe('writeBackup', () => {
   ])('should write a restorable file without %s', async (_, contentByName) => {
     const {text} = await exportBackup({...contentByName, ...REQUIRED_DOCUMENTS});
 
-    expect((await readBackupText(text)).documents).toEqual(toDocumentList(REQUIRED_DOCUMENTS));
+    expect((await readBackupText(text)).documents).toEqual(buildDocumentList(REQUIRED_DOCUMENTS));
   });
 
   it('should reject if the profile is lost', async () => {
