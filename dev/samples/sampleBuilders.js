@@ -59,3 +59,7 @@ export function buildRecords(startDate, fieldsByDayIndex) {
     ...fields,
   }));
 }
+
+export function assignIds(records, prefix) {
+  return records.map((record, index) => ({id: `${prefix}-${index}`, ...record}));
+}

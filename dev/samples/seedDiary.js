@@ -3,11 +3,7 @@ import {buildDays, flattenDays, sliceMonth} from '../../js/domain/days';
 import {createDocumentStore} from '../../js/storage/documentStore';
 import {getNow} from '../../js/store/clock';
 import {getMonthDocumentName} from '../../js/store/loading';
-import {DEFAULT_PROFILE} from './sampleBuilders';
-
-function assignIds(records, prefix) {
-  return records.map((record, index) => ({id: `${prefix}-${index}`, ...record}));
-}
+import {assignIds, DEFAULT_PROFILE} from './sampleBuilders';
 
 /** Replaces the stored diary through the real encrypted storage. Unlike the app's actions it accepts any dates. */
 export async function seedDiary(services, {profile, entries = [], dayRecords = [], treatments = []}) {

@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {screen} from '@testing-library/react-native';
-import {pressControls, typeText} from '../../test/app/interactions';
+import {openBackup} from '../../test/app/flows';
+import {pressControls} from '../../test/app/interactions';
 import {launchApp} from '../../test/app/launchApp';
 import expected from '../../test/fixtures/backup-format-1/expected.json';
 
@@ -9,12 +10,9 @@ describe('a report saved in format 1', () => {
 
   beforeEach(async () => {
     services = await launchApp();
-    services.backupFiles.setPickedText(
-      readFileSync(require.resolve('../../test/fixtures/backup-format-1/backup.txt'), 'utf8'),
-    );
-    await pressControls('Restore a backup', 'Choose backup file');
-    await typeText('Recovery code', expected.recoveryCode);
-    await pressControls('Open backup', 'Restore');
+    const text = readFileSync(require.resolve('../../test/fixtures/backup-format-1/backup.txt'), 'utf8');
+    await openBackup(services, {text, recoveryCode: expected.recoveryCode});
+    await pressControls('Restore');
     // The backup's settings select German. Its report was made in English.
     await pressControls('Berichte', '10. Dez. 2026 – 9. Jan. 2027');
   });

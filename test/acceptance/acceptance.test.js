@@ -1,11 +1,12 @@
 import {screen} from '@testing-library/react-native';
+import {OPEN_PERIOD} from '../app/diaries';
+import {openReportHtml} from '../app/flows';
 import {getControl, performAction, pickValue, pressControls, queryControls, typeText} from '../app/interactions';
 import {launchApp, restartApp, TODAY} from '../app/launchApp';
 import {buildChange} from '../builders';
 
 const FLAG_TEXT = 'Above the usual threshold for heavy menstrual bleeding – discuss with your doctor.';
 const EMPTY_TEXT = 'No entries yet – start logging whenever you like.';
-const OPEN_PERIOD = {entries: [buildChange(TODAY)]};
 
 async function answerSetup(productLabel) {
   await pressControls(/^I understand/, 'Get started', 'Next', 'Next');
@@ -76,13 +77,13 @@ describe('acceptance checks', () => {
 
   it('7. should print 85 mL and the threshold text', async () => {
     const soakedPads = Array.from({length: 6}, () => buildChange('2027-01-08', {fillLevel: 5}));
-    const {pdfRenderer} = await launchApp({
+    const services = await launchApp({
       diary: {entries: [...soakedPads, buildChange(TODAY, {fillLevel: 5, clots: true})]},
     });
 
-    await pressControls('Reports', 'New report', 'Create report', 'Open PDF');
+    await pressControls('Reports', 'New report', 'Create report');
+    const html = await openReportHtml(services);
 
-    const [{html}] = pdfRenderer.renderPdf.mock.lastCall;
     expect(html).toContain('85 mL');
     expect(html).toContain(FLAG_TEXT);
   });

@@ -1,4 +1,4 @@
-import {buildChange, buildRating} from '../builders';
+import {buildChange, buildRating, buildSoakedChanges} from '../builders';
 import {TODAY} from './launchApp';
 
 // TODAY is Saturday 9 January 2027.
@@ -6,11 +6,6 @@ import {TODAY} from './launchApp';
 /** Builds a diary with one change of 6 mL on each of `dates`. */
 export function buildDiary(...dates) {
   return {entries: dates.map((date) => buildChange(date))};
-}
-
-/** Builds one fully soaked night pad of 12 mL for each of `times`. */
-export function buildSoakedChanges(date, times) {
-  return times.map((time) => buildChange(date, {time, fillLevel: 5}));
 }
 
 export const OPEN_PERIOD = buildDiary(TODAY);

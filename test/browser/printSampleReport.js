@@ -1,13 +1,11 @@
 import {printPdf} from '../../dev/pdf/printPdf';
 import {SAMPLES} from '../../dev/samples/samples';
-import {DEFAULT_PROFILE} from '../../dev/samples/sampleBuilders';
 import {getLocalDate} from '../../js/domain/dates';
-import {buildDays} from '../../js/domain/days';
-import {groupPeriods} from '../../js/domain/periods';
 import {getPresetRange} from '../../js/domain/reportRange';
 import {createLocalization} from '../../js/i18n/localization';
 import {renderReportHtml} from '../../js/report/html/renderReportHtml';
 import {buildReportModel} from '../../js/report/reportModel';
+import {buildDiaryState} from '../builders';
 import {NOW} from './createDriver';
 
 const DEVICE = {getLocaleTags: () => ['en-GB'], uses24HourClock: () => true};
@@ -16,9 +14,7 @@ const DEVICE = {getLocaleTags: () => ['en-GB'], uses24HourClock: () => true};
 export async function printSampleReport(sampleId, {language = 'en', sampleChanges, ...reportOptions} = {}) {
   const today = getLocalDate(NOW);
   const sample = {...SAMPLES.find(({id}) => id === sampleId).buildSample(today), ...sampleChanges};
-  const days = buildDays(sample);
-  const profile = {...DEFAULT_PROFILE, ...sample.profile};
-  const diary = {days, periods: groupPeriods(days, today), treatments: sample.treatments ?? [], profile, today};
+  const diary = buildDiaryState(today, sample);
   const model = buildReportModel(diary, {range: getPresetRange(diary, Infinity), createdAt: NOW, ...reportOptions});
   return printPdf(await renderReportHtml(model, createLocalization(language, DEVICE)));
 }

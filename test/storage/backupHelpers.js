@@ -4,7 +4,7 @@ import {createFakeBackupFiles} from '../fakes/fakeBackupFiles';
 import {CREATED_AT, RECOVERY_CODE} from './documents';
 
 /** Resolves to {text, omittedNames}. `overrides` replaces parameters of writeBackup. */
-export async function exportBackup(contentByName, overrides) {
+export async function writeBackupText(contentByName, overrides) {
   const backupFiles = createFakeBackupFiles();
   const path = await backupFiles.createTemporaryFile('backup');
   const {omittedNames} = await writeBackup({

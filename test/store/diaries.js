@@ -1,14 +1,4 @@
-import {buildDays} from '../../js/domain/days';
-import {groupPeriods} from '../../js/domain/periods';
-import {buildChange, buildRating} from '../builders';
-
-export const PROFILE = {
-  cycleLengthDays: 28,
-  periodLengthDays: 5,
-  lastPeriodStart: null,
-  productTypes: ['pad', 'tampon'],
-  method: 'pictogram',
-};
+import {buildChange, buildDiaryState, buildRating} from '../builders';
 
 /** Day 1 is 27 March 2027, so the first week crosses a change to daylight saving time and the end of a month. */
 export function getDate(dayNumber) {
@@ -43,9 +33,6 @@ export function buildPeriod(firstDayNumber, lastDayNumber, fields) {
   return {startDate: getDate(firstDayNumber), lastBleedingDate: getDate(lastDayNumber), ...fields};
 }
 
-/** Builds the input of the pure functions as it is on `todayNumber`. */
-export function buildDiary(todayNumber, {entries = [], dayRecords = [], treatments = [], profile} = {}) {
-  const today = getDate(todayNumber);
-  const days = buildDays({entries: entries.map((entry, index) => ({id: `entry-${index}`, ...entry})), dayRecords});
-  return {today, days, periods: groupPeriods(days, today), treatments, profile: {...PROFILE, ...profile}};
+export function buildDiary(todayNumber, content) {
+  return buildDiaryState(getDate(todayNumber), content);
 }

@@ -1,7 +1,8 @@
+import {DEFAULT_PROFILE} from '../../dev/samples/sampleBuilders';
 import {seedDiary} from '../../dev/samples/seedDiary';
 import {createAppStore} from '../../js/store/createAppStore';
 import {createFakeServices} from '../fakes/createFakeServices';
-import {getDate, PROFILE} from './diaries';
+import {getDate} from './diaries';
 
 // Only the clock is fake, so that an action that yields to the event loop can be awaited.
 beforeEach(() => {
@@ -35,7 +36,7 @@ export function restartApp({services}) {
 export async function setUpApp(todayNumber, answers) {
   setToday(getDate(todayNumber));
   const app = await startApp();
-  await app.actions.completeSetup({...PROFILE, consentAcceptedAt: '2027-01-01T12:00:00+01:00', ...answers});
+  await app.actions.completeSetup({...DEFAULT_PROFILE, consentAcceptedAt: '2027-01-01T12:00:00+01:00', ...answers});
   return app;
 }
 

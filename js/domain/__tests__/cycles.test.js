@@ -1,4 +1,5 @@
-import {buildDiary, buildPad, buildRecord, getDate, PROFILE} from '../../../test/store/diaries';
+import {DEFAULT_PROFILE} from '../../../dev/samples/sampleBuilders';
+import {buildDiary, buildPad, buildRecord, getDate} from '../../../test/store/diaries';
 import {getExpectedStartDate, listIntervals} from '../cycles';
 
 const INTERMENSTRUAL_CONTENT = {
@@ -55,7 +56,7 @@ describe('getExpectedStartDate', () => {
   );
 
   it('should ignore bleeding between periods', () => {
-    expect(getExpectedStartDate(buildDiary(20, INTERMENSTRUAL_CONTENT).periods, PROFILE)).toBe(getDate(29));
+    expect(getExpectedStartDate(buildDiary(20, INTERMENSTRUAL_CONTENT).periods, DEFAULT_PROFILE)).toBe(getDate(29));
   });
 
   it('should return null if the cycle length is unknown', () => {

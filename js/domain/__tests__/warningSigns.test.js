@@ -1,3 +1,4 @@
+import {buildSoakedChanges} from '../../../test/builders';
 import {buildDayRating, buildDiary, buildPad, buildRecord, getDate} from '../../../test/store/diaries';
 import {createTimestamp} from '../dates';
 import {findWarningSign} from '../warningSigns';
@@ -6,27 +7,26 @@ function findSignAt(time, content) {
   return findWarningSign(buildDiary(1, content), createTimestamp(getDate(1), time));
 }
 
-function buildSoakedChanges(dayNumber, times) {
-  return times.map((time) => buildPad(dayNumber, {time, fillLevel: 5}));
-}
-
 describe('findWarningSign', () => {
   it('should find three fully soaked changes within three hours', () => {
-    expect(findSignAt('12:00', {entries: buildSoakedChanges(1, ['09:00', '10:30', '12:00'])})).toBe('soaking');
+    expect(findSignAt('12:00', {entries: buildSoakedChanges(getDate(1), ['09:00', '10:30', '12:00'])})).toBe('soaking');
   });
 
   it('should count changes from before midnight', () => {
-    const entries = [...buildSoakedChanges(0, ['22:30', '23:30']), ...buildSoakedChanges(1, ['00:30'])];
+    const entries = [
+      ...buildSoakedChanges(getDate(0), ['22:30', '23:30']),
+      ...buildSoakedChanges(getDate(1), ['00:30']),
+    ];
 
     expect(findSignAt('01:00', {entries})).toBe('soaking');
   });
 
   it('should ignore a change over three hours ago', () => {
-    expect(findSignAt('12:01', {entries: buildSoakedChanges(1, ['09:00', '10:30', '12:00'])})).toBeNull();
+    expect(findSignAt('12:01', {entries: buildSoakedChanges(getDate(1), ['09:00', '10:30', '12:00'])})).toBeNull();
   });
 
   it('should count products changed at the same time once', () => {
-    expect(findSignAt('12:00', {entries: buildSoakedChanges(1, ['10:00', '11:00', '11:00'])})).toBeNull();
+    expect(findSignAt('12:00', {entries: buildSoakedChanges(getDate(1), ['10:00', '11:00', '11:00'])})).toBeNull();
   });
 
   it('should find a very heavy rating today', () => {

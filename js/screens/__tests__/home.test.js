@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {buildDiary, buildSoakedChanges, OPEN_PERIOD, TWO_PERIODS} from '../../../test/app/diaries';
+import {buildDiary, OPEN_PERIOD, TWO_PERIODS} from '../../../test/app/diaries';
 import {advanceTime, getControl, pickValue, pressControls, queryControls} from '../../../test/app/interactions';
 import {DAY_MS, launchApp, MINUTE_MS, restartApp, suspendApp, TODAY} from '../../../test/app/launchApp';
-import {buildRating} from '../../../test/builders';
+import {buildRating, buildSoakedChanges} from '../../../test/builders';
 
 const UNKNOWN_LABEL = 'It varies, or I’m not sure';
 const HELP_LINK = /When to get help now$/;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {exportBackup, readBackupText} from '../../../test/storage/backupHelpers';
+import {readBackupText, writeBackupText} from '../../../test/storage/backupHelpers';
 import {buildMonth, CREATED_AT, PROFILE, SETTINGS, buildDocumentList} from '../../../test/storage/documents';
 import {applyMutation, mutationArbitrary} from '../../../test/storage/mutations';
 import {createStoreWithCommits, openStore, readAllDocuments} from '../../../test/storage/storeHelpers';
@@ -43,7 +43,7 @@ describe('readDocument', () => {
 describe('readBackup', () => {
   it('should return the exported content or a file error after any mutation', async () => {
     const contentByName = {profile: PROFILE, settings: SETTINGS, [NAME]: MONTH};
-    const {text} = await exportBackup(contentByName);
+    const {text} = await writeBackupText(contentByName);
     const allowedOutcomes = [
       'backup_not_recognized',
       'backup_newer_format',

@@ -1,4 +1,5 @@
-import {buildDayRating, buildPad, buildPeriod, buildRecord, getDate, PROFILE} from '../../../test/store/diaries';
+import {DEFAULT_PROFILE} from '../../../dev/samples/sampleBuilders';
+import {buildDayRating, buildPad, buildPeriod, buildRecord, getDate} from '../../../test/store/diaries';
 import {listEntries, logEntries, setToday, setUpApp} from '../../../test/store/storeHarness';
 import {listPrompts} from '../../domain/prompts';
 
@@ -87,7 +88,7 @@ describe('updateEntry', () => {
     await app.actions.dismissPrompt(getDate(10), 'auto_close');
     await moveChange(app, listEntries(app)[0], 9);
 
-    expect(listPrompts(app.getState().periods, PROFILE, getDate(20))).toEqual([]);
+    expect(listPrompts(app.getState().periods, DEFAULT_PROFILE, getDate(20))).toEqual([]);
   });
 });
 

@@ -1,4 +1,4 @@
-import {exportBackup as exportDocuments, readBackupText} from '../../../test/storage/backupHelpers';
+import {readBackupText, writeBackupText} from '../../../test/storage/backupHelpers';
 import {listDocumentFileNames} from '../../../test/storage/storeHelpers';
 import {buildDayRating, buildPad, buildRange, getDate} from '../../../test/store/diaries';
 import {
@@ -46,7 +46,7 @@ describe('inspectBackup', () => {
     const {code, text} = await exportBackup(app);
     const {documents} = await readBackupText(text, {recoveryCode: code});
     const contentByName = Object.fromEntries(documents.reverse().map(({name, content}) => [name, content]));
-    app.services.backupFiles.setPickedText((await exportDocuments(contentByName, {recoveryCode: code})).text);
+    app.services.backupFiles.setPickedText((await writeBackupText(contentByName, {recoveryCode: code})).text);
     const {summary} = await app.actions.inspectBackup({file: await app.actions.pickBackupFile(), typedCode: code});
 
     expect(summary).toEqual({periodCount: 2, entryCount: 3, reportCount: 0});

@@ -1,7 +1,4 @@
-import {DEFAULT_PROFILE} from '../../../../dev/samples/sampleBuilders';
-import {buildChange, buildRating} from '../../../../test/builders';
-import {buildDays} from '../../../domain/days';
-import {groupPeriods} from '../../../domain/periods';
+import {buildChange, buildDiaryState, buildRating} from '../../../../test/builders';
 import {createLocalization} from '../../../i18n/localization';
 import {buildReportModel} from '../../reportModel';
 import {describeReport} from '../reportContent';
@@ -11,15 +8,8 @@ const TODAY = '2026-12-31';
 const LOCALIZATION = createLocalization('en', {getLocaleTags: () => ['en-GB'], uses24HourClock: () => true});
 const ONE_CHANGE = [buildChange('2026-03-01')];
 
-function describeDiary({entries = ONE_CHANGE, dayRecords = [], treatments = [], profile}, modelChanges) {
-  const days = buildDays({entries, dayRecords});
-  const diary = {
-    days,
-    periods: groupPeriods(days, TODAY),
-    treatments,
-    profile: {...DEFAULT_PROFILE, ...profile},
-    today: TODAY,
-  };
+function describeDiary(content, modelChanges) {
+  const diary = buildDiaryState(TODAY, {entries: ONE_CHANGE, ...content});
   const model = buildReportModel(diary, {
     range: {rangeStart: '2026-01-01', rangeEnd: TODAY},
     createdAt: `${TODAY}T12:00:00+01:00`,

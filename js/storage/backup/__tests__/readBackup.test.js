@@ -1,4 +1,4 @@
-import {exportBackup, pickText, readBackupText} from '../../../../test/storage/backupHelpers';
+import {pickText, readBackupText, writeBackupText} from '../../../../test/storage/backupHelpers';
 import {
   buildLargeReport,
   buildMonth,
@@ -39,7 +39,7 @@ let text;
 let lines;
 
 beforeAll(async () => {
-  ({text} = await exportBackup(DIARY));
+  ({text} = await writeBackupText(DIARY));
   lines = text.trimEnd().split('\n');
 });
 
@@ -93,7 +93,7 @@ describe('readBackup', () => {
     ['segments of the maximum byte length', buildSavedReport('€'.repeat(3 * MAX_SEGMENT_TEXT_LENGTH))],
   ])('should restore a document of %s', async (_, report) => {
     const diary = {'report/1': report, ...DIARY};
-    const backup = await exportBackup(diary);
+    const backup = await writeBackupText(diary);
 
     expect((await readBackupText(backup.text)).documents).toEqual(buildDocumentList(diary));
   });
@@ -126,7 +126,7 @@ describe('readBackup', () => {
   });
 
   it('should reject a document from another backup with the same recovery code', async () => {
-    const otherLines = (await exportBackup(DIARY)).text.split('\n');
+    const otherLines = (await writeBackupText(DIARY)).text.split('\n');
 
     await expect(readBackupText(lines.with(3, otherLines[3]).join('\n'))).rejects.toMatchObject({
       code: 'backup_altered',

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {exportBackup, readBackupText} from '../../../../test/storage/backupHelpers';
+import {readBackupText, writeBackupText} from '../../../../test/storage/backupHelpers';
 import {diaryArbitrary} from '../../../../test/storage/diaryArbitrary';
 import {buildMonth, PROFILE, RECOVERY_CODE, SETTINGS, buildDocumentList} from '../../../../test/storage/documents';
 import {createStoreWithCommits, readAfterRestart} from '../../../../test/storage/storeHelpers';
@@ -12,7 +12,7 @@ describe('writeBackup', () => {
       const source = await createStoreWithCommits([diary], 'ios');
       const target = await createStoreWithCommits([{'month/2020-05': buildMonth('2020-05')}], 'android');
 
-      const {text} = await exportBackup({...(await readAfterRestart(source.device)), settings: SETTINGS});
+      const {text} = await writeBackupText({...(await readAfterRestart(source.device)), settings: SETTINGS});
       const {documents} = await readBackupText(text);
       await target.store.replaceDocuments(documents.filter(({name}) => name !== 'settings'));
 
@@ -23,7 +23,7 @@ describe('writeBackup', () => {
   });
 
   it('should list the documents that it omits', async () => {
-    const {omittedNames} = await exportBackup({'month/2027-01': undefined, ...REQUIRED_DOCUMENTS});
+    const {omittedNames} = await writeBackupText({'month/2027-01': undefined, ...REQUIRED_DOCUMENTS});
 
     expect(omittedNames).toEqual(['month/2027-01']);
   });
@@ -33,31 +33,31 @@ describe('writeBackup', () => {
     ['feedback drafts', {feedback: []}],
     ['the recovery code', {recoveryCode: {code: RECOVERY_CODE}}],
   ])('should write a restorable file without %s', async (_, contentByName) => {
-    const {text} = await exportBackup({...contentByName, ...REQUIRED_DOCUMENTS});
+    const {text} = await writeBackupText({...contentByName, ...REQUIRED_DOCUMENTS});
 
     expect((await readBackupText(text)).documents).toEqual(buildDocumentList(REQUIRED_DOCUMENTS));
   });
 
   it('should reject if the profile is lost', async () => {
-    await expect(exportBackup({profile: undefined, settings: SETTINGS})).rejects.toMatchObject({
+    await expect(writeBackupText({profile: undefined, settings: SETTINGS})).rejects.toMatchObject({
       code: 'backup_incomplete',
     });
   });
 
   it('should reject a document that a restore would refuse', async () => {
-    await expect(exportBackup({profile: PROFILE, settings: {}})).rejects.toMatchObject({code: 'invalid_document'});
+    await expect(writeBackupText({profile: PROFILE, settings: {}})).rejects.toMatchObject({code: 'invalid_document'});
   });
 
   it('should report progress after each document', async () => {
     const onProgress = jest.fn();
 
-    await exportBackup(REQUIRED_DOCUMENTS, {onProgress});
+    await writeBackupText(REQUIRED_DOCUMENTS, {onProgress});
 
     expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
   });
 
   it('should reveal no health value', async () => {
-    const {text} = await exportBackup({...REQUIRED_DOCUMENTS, 'month/2027-01': buildMonth('2027-01')});
+    const {text} = await writeBackupText({...REQUIRED_DOCUMENTS, 'month/2027-01': buildMonth('2027-01')});
 
     const decodedFields = text.split(/\s/).map((field) => Buffer.from(field, 'base64'));
 
