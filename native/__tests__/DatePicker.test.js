@@ -121,11 +121,15 @@ describe('DatePicker', () => {
     expect(new Date(getDisplayedDates('time').value).toTimeString()).toMatch(/^02:30/);
   });
 
-  itOnAndroid('should follow the clock format, first weekday and language of the app', () => {
-    renderPicker(DATE_PROPS);
+  itOnAndroid("should follow the app's localization in the time dialog", () => {
     renderPicker(TIME_PROPS);
 
     expect(phone.timeDialog.options).toMatchObject({is24Hour: true, dialogButtons: {positive: {label: 'Fertig'}}});
+  });
+
+  itOnAndroid("should follow the app's first weekday", () => {
+    renderPicker(DATE_PROPS);
+
     expect(phone.dateDialog.options).toMatchObject({firstDayOfWeek: 1});
   });
 

@@ -20,8 +20,11 @@ describe('coefficients', () => {
     expect(coefficients[name]).toBeGreaterThanOrEqual(0);
   });
 
-  it('should have a version and a known validation status', () => {
+  it('should have a version', () => {
     expect(coefficients.version).toMatch(/\S/);
+  });
+
+  it('should have a known validation status', () => {
     expect(['provisional', 'validated']).toContain(coefficients.validationStatus);
   });
 });

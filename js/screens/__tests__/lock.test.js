@@ -66,10 +66,13 @@ describe('app lock', () => {
     expect(screen.queryByLabelText(TODAY_TOTAL)).toBeNull();
   });
 
-  it('should lock after a minute in the background and no sooner', async () => {
+  it('should not lock after less than a minute in the background', async () => {
     await suspendApp(MINUTE_MS - 1000);
-    expect(screen.queryByText(LOCK_TITLE)).toBeNull();
 
+    expect(screen.queryByText(LOCK_TITLE)).toBeNull();
+  });
+
+  it('should lock after a minute in the background', async () => {
     await suspendApp(MINUTE_MS);
     expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
   });

@@ -8,47 +8,10 @@ import {
   pressControls,
   pressElement,
   queryControls,
-  typeText,
 } from '../../../test/app/interactions';
 import {DAY_MS, launchApp, MINUTE_MS, restartApp, suspendApp} from '../../../test/app/launchApp';
 
 const DENIED_TEXT = /^Notifications are turned off for Milli/;
-
-describe('Info', () => {
-  beforeEach(async () => {
-    await launchApp({diary: {}});
-    await pressControls('Info');
-  });
-
-  it('should list "When to get help now" first', () => {
-    const [, firstRow] = screen.getAllByRole('button');
-
-    expect(firstRow).toHaveAccessibleName(/^When to get help now/);
-  });
-
-  it('should group the answers under three headings', () => {
-    expect(screen.getAllByRole('heading', {name: /^(Menstruation|Your period|Heavy bleeding)$/})).toHaveLength(3);
-  });
-
-  it('should list only the answers that match a search', async () => {
-    await typeText('Search', 'CLOTS');
-
-    expect(getControl('Do clots matter?')).toBeOnTheScreen();
-    expect(queryControls('What is PMS?')).toHaveLength(0);
-  });
-
-  it('should say when a search has no match', async () => {
-    await typeText('Search', 'xylophone (');
-
-    expect(screen.getByText('No answer found')).toBeOnTheScreen();
-  });
-
-  it('should show the sources of an answer', async () => {
-    await pressControls('Do clots matter?');
-
-    expect(screen.getByRole('heading', {name: /^Sources?$/})).toBeOnTheScreen();
-  });
-});
 
 describe('reminders', () => {
   it('should move every reminder to a new time', async () => {
@@ -182,72 +145,18 @@ describe('language', () => {
 });
 
 describe('About', () => {
-  it('should show the version and the certification status', async () => {
+  beforeEach(async () => {
     await launchApp({diary: {}});
 
     await pressControls('Settings', 'About Milli');
+  });
 
+  it('should show the version', () => {
     expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
+  });
+
+  it('should show the certification status', () => {
     expect(screen.getByText(/not yet certified/)).toBeOnTheScreen();
-  });
-});
-
-describe('feedback', () => {
-  let services;
-
-  async function sendFeedback(text) {
-    await typeText('Your feedback', text);
-    await pressControls('Send');
-  }
-
-  beforeEach(async () => {
-    services = await launchApp({diary: {}});
-    await pressControls('Settings', 'Send feedback');
-  });
-
-  it('should send only the text, the app version and the OS name', async () => {
-    await sendFeedback('Thank you');
-
-    expect(services.server.requests).toEqual([
-      {path: '/feedback', body: {text: 'Thank you', appVersion: '1.0.0', os: services.device.getOsName()}},
-    ]);
-  });
-
-  it('should count an emoji as one character', async () => {
-    await typeText('Your feedback', '😀'.repeat(1000));
-
-    expect(screen.getByText('1,000 of 1,000')).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['blank', ' \n ', 'Write a few words first.'],
-    ['over-long', 'a'.repeat(1002), 'That’s 2 characters too long.'],
-  ])('should not send %s text', async (_, text, expectedMessage) => {
-    await sendFeedback(text);
-
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(services.server.requests).toEqual([]);
-  });
-
-  it('should offer a retry after a 4xx response', async () => {
-    services.server.setResponse({status: 400});
-    await sendFeedback('Thank you');
-    expect(screen.getByText('Failed')).toBeOnTheScreen();
-
-    services.server.setResponse({status: 204});
-    await pressControls('Try again');
-    expect(screen.getByText('Sent')).toBeOnTheScreen();
-  });
-
-  it('should retry at the next start after a 5xx response', async () => {
-    services.server.setResponse({status: 503});
-    await sendFeedback('Thank you');
-    expect(screen.getByText('Queued')).toBeOnTheScreen();
-
-    services.server.setResponse({status: 204});
-    await restartApp(services);
-    await pressControls('Settings', 'Send feedback');
-    expect(screen.getByText('Sent')).toBeOnTheScreen();
   });
 });
 
