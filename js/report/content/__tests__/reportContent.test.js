@@ -63,6 +63,10 @@ describe('describeReport', () => {
     expect(describeDiary({}).flag).toBeNull();
   });
 
+  it('should say that a total under 80 mL does not rule out heavy bleeding', () => {
+    expect(describeDiary({}).periodTable.note).toBe('A total under 80 mL does not rule out heavy menstrual bleeding.');
+  });
+
   it('should name flagged bleeding between periods as such', () => {
     const entries = Array(7).fill(buildChange('2026-03-01', {fillLevel: 5}));
 
