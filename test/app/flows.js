@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {corruptFile, listDocumentFileNames} from '../storage/storeHelpers';
+import {buildDiary} from './diaries';
 import {enterPin, pressControls, typeText} from './interactions';
-import {restartApp} from './launchApp';
+import {launchApp, restartApp} from './launchApp';
 
 // Each flow starts on Home unless its comment says otherwise.
 
@@ -57,4 +58,15 @@ export async function damageCurrentMonth(services) {
   await pressControls('Log change', 'Half', 'Save');
   corruptFile(services, listDocumentFileNames(services).at(-1));
   await restartApp(services);
+}
+
+/** Launches with 6 mL on 30 November and on 8 January, and with December lost to damage. Ends on Home. */
+export async function launchWithLostMonth(treatments = []) {
+  const services = await launchApp({
+    diary: {...buildDiary('2026-11-30', '2026-12-01', '2026-12-20', '2027-01-08'), treatments},
+  });
+  const decemberFileName = listDocumentFileNames(services).at(-2);
+  corruptFile(services, decemberFileName);
+  await restartApp(services);
+  await pressControls('Continue');
 }

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildDiary, OPEN_PERIOD, TWO_PERIODS} from '../../../test/app/diaries';
+import {damageCurrentMonth} from '../../../test/app/flows';
 import {advanceTime, getControl, pickValue, pressControls, queryControls} from '../../../test/app/interactions';
 import {DAY_MS, launchApp, MINUTE_MS, restartApp, suspendApp, TODAY} from '../../../test/app/launchApp';
 import {buildRating, buildSoakedChanges} from '../../../test/builders';
@@ -13,6 +14,14 @@ describe('Home', () => {
     expect(screen.getByText('Day 3')).toBeOnTheScreen();
     expect(screen.getByLabelText('Today: 6 millilitres')).toBeOnTheScreen();
     expect(screen.getByLabelText('This period: at least 12 millilitres')).toBeOnTheScreen();
+  });
+
+  it('should give a total next to a lost month as a lower bound', async () => {
+    await damageCurrentMonth(await launchApp({diary: buildDiary('2026-12-30')}));
+
+    await pressControls('Continue');
+
+    expect(screen.getByLabelText('Last period: at least 6 millilitres')).toBeOnTheScreen();
   });
 
   it('should not chart a missing day as zero', async () => {

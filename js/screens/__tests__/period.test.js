@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildDiary, TWO_PERIODS} from '../../../test/app/diaries';
+import {launchWithLostMonth} from '../../../test/app/flows';
 import {getControl, pickValue, pressControls, queryControls} from '../../../test/app/interactions';
 import {launchApp, TODAY} from '../../../test/app/launchApp';
 
@@ -14,6 +15,14 @@ describe('period screen', () => {
     expect(screen.getByLabelText('Products: 7')).toBeOnTheScreen();
     expect(screen.getByLabelText('Night changes: 1')).toBeOnTheScreen();
     expect(screen.getByLabelText('PBAC score: ≥145')).toBeOnTheScreen();
+  });
+
+  it('should give a total next to a lost month as a lower bound', async () => {
+    await launchWithLostMonth();
+
+    await pressControls('Trends', '30 Nov 2026');
+
+    expect(screen.getByLabelText('Total: at least 6 millilitres')).toBeOnTheScreen();
   });
 
   it('should change the last day', async () => {

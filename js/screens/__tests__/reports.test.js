@@ -1,9 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {buildDiary, OPEN_PERIOD, TWO_PERIODS} from '../../../test/app/diaries';
-import {openReportHtml} from '../../../test/app/flows';
+import {launchWithLostMonth, openReportHtml} from '../../../test/app/flows';
 import {getControl, pressControls, typeText} from '../../../test/app/interactions';
 import {launchApp, restartApp, TODAY} from '../../../test/app/launchApp';
-import {corruptFile, listDocumentFileNames} from '../../../test/storage/storeHelpers';
 
 const REPORT_TITLE = '5 Nov – 5 Dec 2026';
 
@@ -169,11 +168,8 @@ describe('saved report', () => {
 
 describe('a report across a month that was lost to damage', () => {
   beforeEach(async () => {
-    const services = await launchApp({diary: buildDiary('2026-11-30', '2026-12-01', '2026-12-20', '2027-01-08')});
-    const decemberFileName = listDocumentFileNames(services).at(-2);
-    corruptFile(services, decemberFileName);
-    await restartApp(services);
-    await pressControls('Continue', 'Reports', 'New report', 'Create report');
+    await launchWithLostMonth();
+    await pressControls('Reports', 'New report', 'Create report');
   });
 
   it('should name the month', () => {

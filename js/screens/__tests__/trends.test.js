@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildDiary, OPEN_PERIOD, TWO_PERIODS} from '../../../test/app/diaries';
+import {launchWithLostMonth} from '../../../test/app/flows';
 import {getControl, pickValue, pressControls, queryControls, typeText} from '../../../test/app/interactions';
 import {launchApp} from '../../../test/app/launchApp';
 
@@ -40,6 +41,14 @@ describe('treatments', () => {
 
     expect(screen.getByLabelText('Before (1 period): 12 millilitres')).toBeOnTheScreen();
     expect(screen.getByLabelText('During (1 period): at least 85 millilitres')).toBeOnTheScreen();
+  });
+
+  it('should give a mean next to a lost month as a lower bound', async () => {
+    await launchWithLostMonth(TREATED_DIARY.treatments);
+
+    await pressControls('Trends');
+
+    expect(screen.getByLabelText('During (1 period): at least 6 millilitres')).toBeOnTheScreen();
   });
 
   it('should require a name', async () => {

@@ -4,8 +4,10 @@ import {Text} from '../../components/Text';
 import {VolumeFigure} from '../../components/VolumeFigure';
 import {getExpectedStartDate, isRegularPeriod} from '../../domain/cycles';
 import {getDay} from '../../domain/days';
+import {markTruncatedPeriods} from '../../domain/lostMonths';
 import {findLatestPeriod, getPeriodDayNumber} from '../../domain/periods';
 import {getKnownDayTotal, getKnownPeriodTotal} from '../../domain/periodSummary';
+import {useAppState} from '../../hooks/useApp';
 import {useDiary} from '../../hooks/useDiary';
 import {useIsLargeText, useIsNarrow} from '../../hooks/useDisplay';
 import {useLocalization} from '../../hooks/useLocalization';
@@ -42,6 +44,8 @@ export function SummaryCard({period}) {
   const isLargeText = useIsLargeText();
   const idleVariant = useIsNarrow() ? 'headline' : 'hero';
   const diary = useDiary();
+  const lostMonths = useAppState((state) => state.lostMonths);
+  const markedPeriod = period && markTruncatedPeriods([period], lostMonths)[0];
   const isBleeding = period?.state === 'open';
   const day = getDay(diary.days, diary.today);
 
@@ -67,7 +71,7 @@ export function SummaryCard({period}) {
           <VolumeFigure
             label={t(getTotalLabelKey(period))}
             totalHundredths={period ? getKnownPeriodTotal(period) : 0}
-            isLowerBound={period?.isLowerBound}
+            isLowerBound={markedPeriod?.isLowerBound}
             {...FIGURE_COLORS}
           />
         </FigureRow>

@@ -4,6 +4,7 @@ import {DailyChart} from '../../components/DailyChart';
 import {Heading} from '../../components/Heading';
 import {Paragraph} from '../../components/Paragraph';
 import {Screen} from '../../components/Screen';
+import {markTruncatedPeriods} from '../../domain/lostMonths';
 import {findContainingPeriod} from '../../domain/periods';
 import {summarizePeriod} from '../../domain/periodSummary';
 import {useAppState} from '../../hooks/useApp';
@@ -17,12 +18,14 @@ export function PeriodScreen({route}) {
   const localization = useLocalization();
   const {t, formatDateRange} = localization;
   const period = useAppState((state) => findContainingPeriod(state.periods, route.params.date));
+  const lostMonths = useAppState((state) => state.lostMonths);
 
   // `period` is undefined while the screen closes after a deletion.
   if (!period) {
     return <Screen title={t('period.title')} />;
   }
-  const summary = summarizePeriod(period);
+  const [markedPeriod] = markTruncatedPeriods([period], lostMonths);
+  const summary = summarizePeriod(markedPeriod);
   return (
     <Screen title={t('period.title')}>
       <Heading variant="headline">{formatDateRange(period.startDate, period.lastBleedingDate)}</Heading>

@@ -4,6 +4,7 @@ import {FigureRow} from '../../components/FigureRow';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {VolumeFigure} from '../../components/VolumeFigure';
+import {markTruncatedPeriods} from '../../domain/lostMonths';
 import {compareTreatment} from '../../domain/treatments';
 import {useAppState} from '../../hooks/useApp';
 import {useLocalization} from '../../hooks/useLocalization';
@@ -23,7 +24,8 @@ export function TreatmentCard({treatment, onEdit}) {
   const localization = useLocalization();
   const {t} = localization;
   const periods = useAppState((state) => state.periods);
-  const comparisons = compareTreatment(treatment, periods);
+  const lostMonths = useAppState((state) => state.lostMonths);
+  const comparisons = compareTreatment(treatment, markTruncatedPeriods(periods, lostMonths));
 
   return (
     <Card>
