@@ -1,8 +1,8 @@
-import * as dayEdits from '../domain/edits/dayEdits';
+import uuid from 'react-native-uuid';
 import {revertChanges} from '../domain/edits/applyEdit';
+import * as dayEdits from '../domain/edits/dayEdits';
 import * as entryEdits from '../domain/edits/entryEdits';
 import {writeDiary} from './diaryWrites';
-import uuid from 'react-native-uuid';
 
 /** Saves new entries, given without ids, in one commit. */
 export function addEntries(context, entries) {
