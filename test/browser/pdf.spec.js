@@ -32,7 +32,7 @@ test('should print on A4', async () => {
 });
 
 for (const language of ['en', 'de']) {
-  for (const sampleId of ['treatment', 'cup']) {
+  for (const sampleId of ['treatment', 'irregular', 'cup']) {
     test(`should fit the last three periods of the ${sampleId} sample on one page in ${language}`, async () => {
       expect(await readSampleReport(sampleId, {language})).toHaveLength(1);
     });

@@ -2,8 +2,8 @@ import {splitIntoChunks} from '../../domain/collections';
 import {sumValues} from '../../domain/numbers';
 import {getSpanText} from '../content/spans';
 
-// Three periods and the ongoing one.
-const MAX_ONE_PAGE_PERIOD_COUNT = 4;
+// Three periods, the ongoing one, and some bleeding between them.
+const MAX_ONE_PAGE_PERIOD_COUNT = 6;
 
 // Heights at the regular font size, in lines of body text.
 const MAX_REGULAR_LINE_COUNT = 32;

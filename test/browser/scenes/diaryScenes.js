@@ -56,6 +56,7 @@ export const DIARY_SCENES = [
     keys: [CALENDAR],
     setUp: (driver) => driver.pressControls(/ 8\.? Januar/),
   },
+  {name: 'edit-entry', sampleId: 'treatment', keys: [CALENDAR, 'common.edit']},
   {name: 'dialog-delete-entry', sampleId: 'treatment', keys: [CALENDAR, 'common.delete']},
   {name: 'period', sampleId: 'treatment', keys: PERIOD},
   {name: 'period-crowded', sampleId: 'crowded', keys: PERIOD},

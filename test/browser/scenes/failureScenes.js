@@ -53,6 +53,19 @@ async function damageOlderMonth({page, t, waitForText}) {
   await waitForText(t('damage.title'));
 }
 
+async function exportWithDamagedMonth(driver) {
+  await damageOlderMonth(driver);
+  await driver.pressControlsByKey(
+    'damage.continue',
+    'settings.title',
+    'backup.title',
+    'backup.export',
+    'recoveryCode.confirm',
+    'backup.export',
+  );
+  await driver.waitForText(driver.t('backup.omittedTitle'));
+}
+
 async function crashAboutScreen(driver) {
   await driver.page.evaluate(() => {
     window.previewServices.device.getAppVersion = undefined;
@@ -70,5 +83,6 @@ export const FAILURE_SCENES = [
   createHistoryScene('history-loading'),
   createHistoryScene('history-failed', 'read_failed'),
   {name: 'dialog-damage', setUp: damageOlderMonth},
+  {name: 'dialog-backup-incomplete', setUp: exportWithDamagedMonth},
   {name: 'crash', setUp: crashAboutScreen},
 ].map((scene) => ({sampleId: 'treatment', ...scene}));

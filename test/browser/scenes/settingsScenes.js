@@ -18,6 +18,11 @@ async function sendFeedbackWithEachStatus({page, t, typeText, pressControlsByKey
   }
 }
 
+async function openFeedbackDeletion(driver) {
+  await sendFeedbackWithEachStatus(driver);
+  await driver.pressControlsByKey('common.delete');
+}
+
 async function lockApp(driver) {
   await driver.pressControls(...PIN, ...PIN);
   await driver.waitForText(driver.t('lock.saved'));
@@ -67,6 +72,7 @@ export const SETTINGS_SCENES = [
   {name: 'licenses', keys: [SETTINGS, 'about.title', 'about.licenses']},
   {name: 'feedback-empty', keys: [SETTINGS, 'feedback.title']},
   {name: 'feedback', keys: [SETTINGS, 'feedback.title'], setUp: sendFeedbackWithEachStatus},
+  {name: 'dialog-delete-feedback', keys: [SETTINGS, 'feedback.title'], setUp: openFeedbackDeletion},
   {name: 'lock-choose-pin', keys: LOCK, setUp: (driver) => driver.pressControls('1', '2')},
   {name: 'lock', keys: LOCK, setUp: lockApp},
   {name: 'lock-delayed', keys: LOCK, setUp: enterWrongPins},
