@@ -109,6 +109,7 @@ const dayRecordSchema = z.strictObject({
 const monthSchema = z.strictObject({
   entries: createListSchema(entrySchema, 'id').refine(hasOneRatingPerDate, {path: ['date']}),
   dayRecords: createListSchema(dayRecordSchema, 'date'),
+  hasLostData: flagSchema,
 });
 
 /** `month` is 'YYYY-MM'. Every record must be dated in that month. */

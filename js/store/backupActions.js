@@ -2,7 +2,7 @@ import {getLocalDate} from '../domain/dates';
 import {splitRecoveryCode, generateRecoveryCode} from '../storage/backup/recoveryCode';
 import {writeBackup} from '../storage/backup/writeBackup';
 import {getNow} from './clock';
-import {readDocument} from './loading';
+import {isMonthDocument, LOST_MONTH_CONTENT, readDocument} from './loading';
 import {updateSettings} from './settingsActions';
 
 /** Returns `{code, groups, isConfirmed}`: the stored recovery code, or a new one that is not stored yet. */
@@ -22,16 +22,28 @@ function selectPortableSettings({isReminderEnabled, reminderTime, isExpectedStar
 
 async function writeBackupFile(context, {path, createdAt, onProgress}) {
   const {documents, services, getState} = context;
-  return writeBackup({
+  const lostMonthNames = [];
+
+  async function readContent(name) {
+    const content =
+      name === 'settings' ? selectPortableSettings(getState().settings) : await readDocument(context, name);
+    if (content === undefined && isMonthDocument(name)) {
+      lostMonthNames.push(name);
+      return LOST_MONTH_CONTENT;
+    }
+    return content;
+  }
+
+  const {omittedNames} = await writeBackup({
     backupFiles: services.backupFiles,
     path,
     createdAt,
     onProgress,
     recoveryCode: (await readDocument(context, 'recoveryCode')).code,
     documentNames: ['settings', ...documents.listDocumentNames(), ...documents.listLostDocumentNames()],
-    readDocument: (name) =>
-      name === 'settings' ? selectPortableSettings(getState().settings) : readDocument(context, name),
+    readDocument: readContent,
   });
+  return {omittedNames: [...lostMonthNames, ...omittedNames]};
 }
 
 /**

@@ -7,11 +7,18 @@ import {getNow, getToday} from './clock';
 import {getMonthDocumentName, loadEditRange} from './loading';
 import {syncReminders} from './reminderActions';
 
-function buildMonthDocuments(days, changes) {
+/** Returns null, which deletes the document, if the month has nothing to store. */
+function buildMonthContent(monthDays, hasLostData) {
+  if (hasLostData) {
+    return {...flattenDays(monthDays), hasLostData};
+  }
+  return monthDays.length > 0 ? flattenDays(monthDays) : null;
+}
+
+function buildMonthDocuments({days, changes}, lostMonths) {
   const documents = {};
   for (const month of new Set(changes.map((change) => getMonth(change.date)))) {
-    const monthDays = sliceMonth(days, month);
-    documents[getMonthDocumentName(month)] = monthDays.length > 0 ? flattenDays(monthDays) : null;
+    documents[getMonthDocumentName(month)] = buildMonthContent(sliceMonth(days, month), lostMonths.includes(month));
   }
   return documents;
 }
@@ -38,7 +45,7 @@ function commitEdit(context, {dates, edit, joinAnswer}) {
     const today = getLocalDate(now);
     const result = applyEdit(context.getState(), {dates, joinAnswer, edit: (days) => edit(days, {now, today})}, today);
     if (!result.joinQuestion) {
-      await context.documents.commitDocuments(buildMonthDocuments(result.days, result.changes));
+      await context.documents.commitDocuments(buildMonthDocuments(result, context.getState().lostMonths));
       publishDays(context, result);
       syncReminders(context);
     }

@@ -10,6 +10,9 @@ import {syncReminders} from './reminderActions';
 
 const MONTH_PREFIX = 'month/';
 
+/** Replaces a month that was damaged beyond recovery. Later writes and backups keep `hasLostData`. */
+export const LOST_MONTH_CONTENT = {entries: [], dayRecords: [], hasLostData: true};
+
 export function getMonthDocumentName(month) {
   return MONTH_PREFIX + month;
 }
@@ -36,8 +39,12 @@ export async function readDocument({documents, setState}, documentName) {
 }
 
 async function readMonthDays(context, month) {
-  const content = await readDocument(context, getMonthDocumentName(month));
-  return content ? buildDays(content) : [];
+  const content = (await readDocument(context, getMonthDocumentName(month))) ?? LOST_MONTH_CONTENT;
+  const {lostMonths} = context.getState();
+  if (content.hasLostData && !lostMonths.includes(month)) {
+    context.setState({lostMonths: [...lostMonths, month].sort()});
+  }
+  return buildDays(content);
 }
 
 /** Adds to the state those months of `daysByMonth` that are still unloaded. */
@@ -73,7 +80,10 @@ export function loadEditRange(context, dates) {
 export async function loadRecentData(context) {
   context.setState({
     profile: (await readDocument(context, 'profile')) ?? null,
-    unloadedMonths: listMonths(context.documents.listDocumentNames()),
+    unloadedMonths: listMonths([
+      ...context.documents.listDocumentNames(),
+      ...context.documents.listLostDocumentNames(),
+    ]),
   });
   await loadMonthsUntil(context, (state) => {
     const period = state.periods.findLast(
@@ -104,8 +114,7 @@ async function readHistory(context) {
       const treatments = (await readDocument(context, 'treatments')) ?? [];
       const reports = (await readDocument(context, 'reports')) ?? [];
       addLoadedMonths(context, daysByMonth);
-      const lostMonths = listMonths(context.documents.listLostDocumentNames());
-      setState({treatments, reports, lostMonths, isHistoryLoaded: true});
+      setState({treatments, reports, isHistoryLoaded: true});
       // If the latest period was deleted meanwhile, the expected start depends on a month that has just loaded.
       syncReminders(context);
     }

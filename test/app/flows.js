@@ -69,4 +69,5 @@ export async function launchWithLostMonth(treatments = []) {
   corruptFile(services, decemberFileName);
   await restartApp(services);
   await pressControls('Continue');
+  return services;
 }

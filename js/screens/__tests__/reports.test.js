@@ -184,3 +184,16 @@ describe('a report across a month that was lost to damage', () => {
     expect(screen.queryByText('Cycle length')).toBeNull();
   });
 });
+
+describe('a lost month with a new entry', () => {
+  it('should still be named in a report after a restart', async () => {
+    const services = await launchWithLostMonth();
+    await pressControls('Calendar', 'Previous month', 'Tuesday 15 December', 'Add to this day', 'Half', 'Save');
+    await restartApp(services);
+
+    await pressControls('Reports', 'New report', 'Create report');
+
+    expect(screen.getByText('15 Dec 2026')).toBeOnTheScreen();
+    expect(screen.getByText(/^The records of December 2026 were lost/)).toBeOnTheScreen();
+  });
+});

@@ -52,6 +52,13 @@ describe('exportBackup', () => {
       expect(backup.omittedNames).toEqual(['month/2027-02']);
     });
 
+    it('should still know the month as lost after a restore', async () => {
+      const app = await startApp();
+      await restoreBackup(app, backup);
+
+      expect(app.store.getState().lostMonths).toEqual(['2027-02']);
+    });
+
     it('should export the other months', async () => {
       const app = await startApp();
       await restoreBackup(app, backup);
