@@ -17,6 +17,6 @@ export async function seedDiary(services, {profile, entries = [], dayRecords = [
   }
   const documents = createDocumentStore(services);
   await documents.deleteAllDocuments();
-  await documents.open();
+  await documents.openDocuments();
   await documents.commitDocuments(contentByName);
 }

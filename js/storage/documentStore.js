@@ -10,7 +10,7 @@ import {yieldToEventLoop} from './yieldToEventLoop';
 /** Encrypted JSON documents with atomic commits. docs/data-formats.md describes the files and the protocol. */
 export function createDocumentStore({files, keyStore}) {
   const runExclusively = pLimit(1);
-  /** Files written since open(). Writes are not flushed, so reading one back does not show that it is durable. */
+  /** Files written since openDocuments(). Writes are not flushed, so reading one back does not show that it is durable. */
   const newFileNames = new Set();
   /** Older files that have been read successfully, so their fallbacks are no longer needed. */
   const verifiedFileNames = new Set();
@@ -19,12 +19,12 @@ export function createDocumentStore({files, keyStore}) {
 
   function getDirectory() {
     if (directory === null) {
-      throw new StorageError('storage_closed', 'The document store is closed; call open() first');
+      throw new StorageError('storage_closed', 'The document store is closed; call openDocuments() first');
     }
     return directory;
   }
 
-  async function open() {
+  async function openDocuments() {
     directory = null;
     newFileNames.clear();
     verifiedFileNames.clear();
@@ -158,7 +158,7 @@ export function createDocumentStore({files, keyStore}) {
     listDocumentNames: () => listNames((fileNames) => fileNames.length > 0),
     listLostDocumentNames: () => listNames((fileNames) => fileNames.length === 0),
     listDamage: () => getDirectory().manifest.damage,
-    open: () => runExclusively(open),
+    openDocuments: () => runExclusively(openDocuments),
     commitDocuments: (contentByName) => runExclusively(commitDocuments, contentByName),
     replaceDocuments: (documents, options) => runExclusively(replaceDocuments, documents, options),
     acknowledgeDamage: () => runExclusively(acknowledgeDamage),

@@ -70,7 +70,7 @@ export async function restoreBackup(context, backup, onProgress) {
     if (context.getState().status === 'failed') {
       await requestErasure(context);
       await finishPendingErasure(context);
-      await context.documents.open();
+      await context.documents.openDocuments();
     }
     await context.documents.replaceDocuments(documents, {keptNames: ['feedback'], onProgress});
     await openDiary(context, {shouldLock: false});

@@ -40,7 +40,7 @@ export async function openDiary(context, {shouldLock}) {
   try {
     await finishPendingErasure(context);
     await loadSettings(context);
-    await context.documents.open();
+    await context.documents.openDocuments();
     await loadLock(context, {shouldLock});
     await loadRecentData(context);
     context.setState({status: 'ready'});

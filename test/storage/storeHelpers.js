@@ -13,7 +13,7 @@ export function createDevice(platform) {
 /** Opens a new store on `device`, as a start of the app does. */
 export async function openStore(device) {
   const store = createDocumentStore(device);
-  await store.open();
+  await store.openDocuments();
   return store;
 }
 

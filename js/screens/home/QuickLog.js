@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {IntensityDrops} from '../../components/IntensityDrops';
 import {Pictogram} from '../../components/Pictogram';
-import {Text} from '../../components/Text';
+import {TitleRow} from '../../components/TitleRow';
 import {getLocalTime} from '../../domain/dates';
 import {findRating} from '../../domain/edits/entryEdits';
 import {findLastChange} from '../../domain/entries';
@@ -16,14 +16,7 @@ import {useQuickLog} from './useQuickLog';
 function QuickLogPanel({title, caption, children}) {
   return (
     <View style={styles.panel}>
-      <View style={styles.header}>
-        <Text role="heading" aria-level={2} variant="label" style={styles.text}>
-          {title}
-        </Text>
-        <Text variant="caption" color="mutedText" style={styles.text}>
-          {caption}
-        </Text>
-      </View>
+      <TitleRow variant="label" title={title} caption={caption} style={styles.header} />
       <View style={styles.tiles}>{children}</View>
     </View>
   );
@@ -88,15 +81,7 @@ export function QuickLog() {
 
 const styles = StyleSheet.create({
   panel: {gap: 10, marginBottom: 2},
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
-  },
-  text: {flexShrink: 1},
+  header: {paddingHorizontal: SPACING.xs},
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   drops: {paddingVertical: SPACING.sm},
 });

@@ -116,10 +116,10 @@ describe('deleteAllDocuments', () => {
   it('should allow a new diary after the key was lost', async () => {
     const {device, store} = await createStoreWithCommits(TWO_VERSIONS);
     device.keyStore.items.clear();
-    await expect(store.open()).rejects.toMatchObject({code: 'key_missing'});
+    await expect(store.openDocuments()).rejects.toMatchObject({code: 'key_missing'});
 
     await store.deleteAllDocuments();
-    await store.open();
+    await store.openDocuments();
     await store.commitDocuments({profile: PROFILE});
 
     expect(await readAfterRestart(device)).toEqual({profile: PROFILE});

@@ -19,7 +19,7 @@ const FAILURES = [
   ['newer_format', 'the format is newer', writeNewerManifests],
 ];
 
-describe('open', () => {
+describe('openDocuments', () => {
   it('should have no documents on a fresh install', async () => {
     const store = await openStore(createDevice());
 
@@ -67,10 +67,10 @@ describe('open', () => {
     const device = createDevice('android');
     const store = createDocumentStore(device);
     device.files.setDiskFull(true);
-    await expect(store.open()).rejects.toMatchObject({code: 'disk_full'});
+    await expect(store.openDocuments()).rejects.toMatchObject({code: 'disk_full'});
     device.files.setDiskFull(false);
 
-    await store.open();
+    await store.openDocuments();
 
     expect(store.listDocumentNames()).toEqual([]);
   });
